@@ -1,0 +1,1 @@
+export type LockAvailability = "available" | "noPasscode" | "unsupported";
