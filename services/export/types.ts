@@ -10,6 +10,8 @@ export interface SharedFile {
 
 /** One paragraph or list item, with its ratings and other remarks. */
 export interface OutlineItem {
+  /** A small heading of its own. */
+  label?: string;
   text: string;
   notes: string[];
 }
@@ -26,6 +28,9 @@ export interface Outline {
   name: string;
   language: string;
   title: string;
+  date: string;
   sections: OutlineSection[];
+  /** Stands under a heading that has no items. */
+  emptyNote: string;
   footer: string;
 }
