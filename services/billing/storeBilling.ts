@@ -93,15 +93,18 @@ export function createStoreBilling(
 
   // Takes the person through the store's sheet.
   async function buy(): Promise<PurchaseResult> {
+    // Asked first, so that closing the sheet needs no further answer from the store.
+    const before = await getEntitlement();
+    if (before.isPremium) return { outcome: "purchased", ...before };
+
     const end = await checkOut(await loadPlan(), now);
-    // The store's list can lag behind its own receipt, so it is not asked again.
-    if (end === "purchased") {
-      return { outcome: end, isPremium: true, checkedAt: now() };
+    if (end === "cancelled" || end === "pending") {
+      return { outcome: end, ...before };
     }
-    const entitlement = await getEntitlement();
-    if (end !== "alreadyOwned") return { outcome: end, ...entitlement };
-    if (!entitlement.isPremium) throw new Error("The purchase is not active");
-    return { outcome: "purchased", ...entitlement };
+    // The store's list can lag behind its own receipt, so a new purchase is taken as it is.
+    const isPremium = end === "purchased" || (await getEntitlement()).isPremium;
+    if (!isPremium) throw new Error("The purchase is not active");
+    return { outcome: "purchased", isPremium, checkedAt: now() };
   }
 
   // Starts a purchase, or joins the one that is open.

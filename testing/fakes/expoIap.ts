@@ -78,7 +78,9 @@ export const fakeStore = {
   },
 
   listenerCount: () => purchaseListeners.size + errorListeners.size,
-  forgetListeners() {
+
+  /** Ends the app's process: for tests that make a new billing service. */
+  killApp() {
     purchaseListeners.clear();
     errorListeners.clear();
     fakeStore.isConnected = false;
@@ -187,6 +189,8 @@ export async function requestPurchase({ request }: any) {
 
   if (!isIos() && !request.google.subscriptionOffers?.length)
     fail("developer-error");
+  // Asking to buy makes the store look the account up.
+  fakeStore.needsSync = false;
   const [owned] = listed();
   // iOS hands back the same transaction, with no second event.
   if (owned) return isIos() ? toPurchase(owned) : fail(ErrorCode.AlreadyOwned);
