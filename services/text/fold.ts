@@ -1,0 +1,42 @@
+const APOSTROPHES = /[’‘ʼ`´′]/g;
+const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const NOT_ASCII = /[^ -~]/;
+// Only Latin letters lose their marks: й and が are letters of their own.
+const MARKED_LATIN = /([a-z])[\u0300-\u036f]+/g;
+const UNMARKED_FORMS: Record<string, string> = {
+  ł: "l",
+  ı: "i",
+  ø: "o",
+  đ: "d",
+  æ: "ae",
+  œ: "oe",
+};
+const WITHOUT_MARK_FORM = /[łıøđæœ]/g;
+
+// Evens out case, width and apostrophes, and keeps accents.
+export function fold(text: string, hasDotlessI: boolean = false): string {
+  const composed = text
+    .replace(APOSTROPHES, "'")
+    .replace(INVISIBLE, "")
+    .normalize("NFKC")
+    .replace(/İ/g, "i");
+  return (hasDotlessI ? composed.replace(/I/g, "ı") : composed)
+    .toLowerCase()
+    .replace(/ß/g, "ss")
+    .replace(/ё/g, "е");
+}
+
+// Spells folded text as it is typed on a keyboard without accents.
+export function stripAccents(folded: string): string {
+  if (!NOT_ASCII.test(folded)) return folded;
+  return folded
+    .normalize("NFD")
+    .replace(WITHOUT_MARK_FORM, (letter) => UNMARKED_FORMS[letter] ?? letter)
+    .replace(MARKED_LATIN, "$1")
+    .normalize("NFC");
+}
+
+// Folds text and queries alike, so that "zolc" finds "Żółć".
+export function foldForSearch(text: string): string {
+  return stripAccents(fold(text));
+}
