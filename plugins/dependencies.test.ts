@@ -7,7 +7,7 @@ const ALLOWED = `
   @react-native-community/slider @react-navigation/bottom-tabs
   @react-navigation/native @react-navigation/native-stack @reduxjs/toolkit
   countries-and-timezones date-fns drizzle-orm expo expo-asset expo-crypto
-  expo-document-picker expo-file-system expo-font expo-haptics expo-iap
+  expo-document-picker expo-file-system expo-font expo-haptics expo-iap expo-keep-awake
   expo-linking expo-local-authentication expo-localization expo-print
   expo-screen-capture expo-secure-store expo-sharing expo-speech-recognition
   expo-splash-screen expo-sqlite expo-status-bar expo-system-ui i18next

@@ -5,7 +5,7 @@ import path from "node:path";
 import { chromium } from "@playwright/test";
 
 const FOLDER = path.join(__dirname, "../assets/images");
-const BLUE_ON_DARK = "#7AB0FF";
+const BLUE_ON_DARK = "#85B3FF";
 
 interface Picture {
   name: string;

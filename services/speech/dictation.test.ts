@@ -1,6 +1,6 @@
 import { wait } from "./testing/phone";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MAX_RECORDING_MS } from "@/constants/limits";
 import { fakeSpeech } from "@/testing/fakes/expoSpeechRecognition";

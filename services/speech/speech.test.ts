@@ -1,5 +1,6 @@
 import { wait } from "./testing/phone";
 
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
 
 import { fakeFileSystem, File, Paths } from "@/testing/fakes/expoFileSystem";
@@ -187,6 +188,17 @@ test.each([
     expect(await downloadVoice(language)).toBe(expected);
   },
 );
+
+test("the screen and the audio session are held only while recording", async () => {
+  const { stop } = await record(startDictation);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith("dictation");
+  expect(fakeSpeech.isAudioSessionActive).toBe(true);
+  jest.mocked(deactivateKeepAwake).mockClear();
+  stop();
+  await wait(0);
+  expect(deactivateKeepAwake).toHaveBeenCalledWith("dictation");
+  expect(fakeSpeech.isAudioSessionActive).toBe(false);
+});
 
 describe("temporary audio files", () => {
   test("go when a dictation ends", async () => {

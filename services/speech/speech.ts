@@ -1,4 +1,5 @@
 import { File, Paths } from "expo-file-system";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { ExpoSpeechRecognitionModule as native } from "expo-speech-recognition";
 
 import type { Language } from "@/types/language";
@@ -17,6 +18,7 @@ import type {
 
 /** Android's recorder leaves one such file, empty, in the cache for each run. */
 const AUDIO_FILE_NAME = /^temp_.+\.pcm$/;
+const KEEP_AWAKE_TAG = "dictation";
 
 /** Says whether a language can be transcribed on this phone. Asks for no permission. */
 export async function checkVoice(
@@ -59,6 +61,17 @@ async function isMicrophoneAllowed(): Promise<boolean> {
   return (await native.requestMicrophonePermissionsAsync()).granted;
 }
 
+/** Gives iOS its audio back, so that music resumes. Android ignores the call. */
+function releaseAudioSession(): void {
+  try {
+    native.setAudioSessionActiveIOS(false, {
+      notifyOthersOnDeactivation: true,
+    });
+  } catch {
+    // iOS objects while a run is still closing. The words are safe either way.
+  }
+}
+
 /** Transcribes speech on the device, or ends without opening the microphone. */
 export function startDictation(
   language: Language,
@@ -76,11 +89,19 @@ export function startDictation(
       : "permissionDenied";
   }
 
+  /** Keeps the screen on: a phone that locks itself would end the recording. */
+  function onStart(): void {
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => {});
+    handlers.onStart();
+  }
+
   /** Clears up before the caller hears of the end. */
   function onEnd(reason: DictationEndReason): void {
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
+    releaseAudioSession();
     sweepAudioFiles();
     handlers.onEnd(reason);
   }
 
-  return runDictation(language, prepare, { ...handlers, onEnd });
+  return runDictation(language, prepare, { ...handlers, onStart, onEnd });
 }

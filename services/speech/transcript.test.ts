@@ -42,14 +42,15 @@ test.each([
   ],
   [
     "a restart needs no pause if the text collapses",
-    ["my boss shouted at me", "Then"],
-    "my boss shouted at me Then",
+    ["my boss shouted at me today", "Then"],
+    "my boss shouted at me today Then",
   ],
   [
     "a final of the last phrase alone keeps the rest",
     ["my boss shouted at me today", "=I left"],
     "my boss shouted at me today I left",
   ],
+  ["a number in digits replaces", ["one hundred and twenty", "120"], "120"],
   ["an empty final keeps the words", ["I left", "="], "I left"],
   ["a repeated final is not doubled", ["No", "=No.", "= No."], "No."],
   [

@@ -5,7 +5,8 @@ import { isUnspaced, joinSpeech } from "./joinSpeech";
 const PAUSE_MS = 1_000;
 /** Fewer words than this can recur by chance, or because the person repeats them. */
 const TELLING_WORDS = 3;
-/** No revision shrinks a long text this many times over. */
+/** No revision shrinks a text of this many words by this ratio. */
+const COLLAPSE_WORDS = 6;
 const COLLAPSE_RATIO = 3;
 
 export interface Transcript {
@@ -32,7 +33,7 @@ function isStartingOver(
   isAfterPause: boolean,
 ): boolean {
   const hasCollapsed =
-    before.length > TELLING_WORDS &&
+    before.length >= COLLAPSE_WORDS &&
     after.length * COLLAPSE_RATIO <= before.length;
   if (hasCollapsed || !isAfterPause) return hasCollapsed;
   const remaining = new Set(after);

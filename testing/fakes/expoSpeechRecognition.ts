@@ -11,6 +11,12 @@ const isOldAndroid = () => !isIos() && Number(Platform.Version) < 33;
 // A recent phone with English, Polish and Japanese on it, not yet asked for the microphone.
 function defaults() {
   return {
+    isMicrophoneOpen: false,
+    isAudioSessionActive: false,
+    permissionRequests: 0,
+    /** The options of every start() so far. */
+    starts: [] as any[],
+
     isPatched: true,
     hasOnDeviceService: true,
     installed: ["en-US", "pl-PL", "ja-JP"],
@@ -74,6 +80,7 @@ function end(error?: string) {
 function open() {
   segment = lastFinal = "";
   fakeSpeech.isMicrophoneOpen = true;
+  fakeSpeech.isAudioSessionActive = isIos();
   if (!isIos())
     new File(Paths.cache, `temp_${fakeSpeech.starts.length}.pcm`).write("");
   emit("start");
@@ -160,6 +167,9 @@ export const ExpoSpeechRecognitionModule = {
     if (!fakeSpeech.isPatched || !isIos()) return undefined;
     return (tag: string) => fakeSpeech.installed.includes(tag);
   },
+  setAudioSessionActiveIOS(isActive: boolean) {
+    fakeSpeech.isAudioSessionActive = isActive;
+  },
   getMicrophonePermissionsAsync: readPermission,
   requestMicrophonePermissionsAsync() {
     fakeSpeech.permissionRequests++;
@@ -179,20 +189,12 @@ export const ExpoSpeechRecognitionModule = {
 
 export const fakeSpeech = {
   ...defaults(),
-  isMicrophoneOpen: false,
-  permissionRequests: 0,
-  /** The options of every start() so far. */
-  starts: [] as any[],
   settle,
 
   /** Call it before each test. */
   reset(overrides: Partial<ReturnType<typeof defaults>> = {}) {
     listeners.clear();
-    Object.assign(fakeSpeech, defaults(), overrides, {
-      isMicrophoneOpen: false,
-      permissionRequests: 0,
-      starts: [],
-    });
+    Object.assign(fakeSpeech, defaults(), overrides);
   },
 
   /** Speaks, one interim result for each word, or each character in Japanese. */

@@ -8,12 +8,17 @@ jest.mock("expo-file-system", () => require("@/testing/fakes/expoFileSystem"));
 jest.mock("expo-speech-recognition", () =>
   require("@/testing/fakes/expoSpeechRecognition"),
 );
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => []) }));
 
 export const wait = jest.advanceTimersByTimeAsync;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   setPhone("ios");
   fakeSpeech.reset();
 });
