@@ -1,0 +1,77 @@
+import type { ClausePatterns, FramePatterns } from "@/types/lexicon";
+
+export const clauses: ClausePatterns = {
+  starts: `
+    // A subject, shown to be one by its form or by the verb after it.
+    @subject
+    <!@preposition it|this|that|there|you|things|life @adverb? @adverb? @finite
+    @indefinite else? @adverb? @adverb? @finite
+    <!@preposition people|things|you @adverb? @pluralFinite
+    <!@preposition @determiner @word? @word @adverb? @auxiliary
+    <!@preposition my|our|the|his|her|their @word? @person @adverb? @finite|@pluralFinite
+    <!@preposition my|our @word @adverb? @finite
+    <!@preposition my @word? @person and i
+    all|none|one of my|them|this|it ~2 @auxiliary
+    all|everything|whatever|nothing i @adverb? do|try|touch|say|want ~1 @finite
+    ill never|be|always|fail|get|lose|end|probably|have
+    // Questions, guesses and exclamations.
+    what if, why|how @auxiliary|me|bother|come|dare, what is wrong|the_point, what a|an
+    what|who|where|when am|do|did|will|should|can|would|is|does|have not? @anySubject
+    am|should|will|can|do|does|is|are|would not? @subject >!@finite
+    maybe|perhaps|if_only >@anySubject|@determiner
+    but|however, when|while|after|before|since >@subject|my|the|someone
+    // A feeling tacked on to an event.
+    and|then|so now? @adverb? felt|feel|feeling|thought|kept_thinking|started_thinking
+    and was|am|got|became @degree? @degree? @feeling
+    which made|makes|left|leaves me
+  `,
+  dependents: `
+    if|unless|until|whether|although|even_though|even_if|whenever|every_time|no_matter
+    <@word who|which|where >@finite|@subject|@adverb
+    <@word that >@subject|@indefinite|@determiner
+  `,
+  joiners: `
+    and|but|so|then|because|or|yet|however|plus|anyway|now|which_means
+    <@feeling that
+  `,
+  keepTogether: `
+    // Words that a clause depends on.
+    think|thinks|thinking|thought|know|knows|knew|believe|believes|guess|bet|hope|wish|suppose that?
+    feel|feels|felt|seem|seems|means|sure|realize|realized|realised|noticed|found_out|heard that?
+    said|says|say|told_me|tells_me|told_him|told_her|told_them|tell_me that?
+    like|as_if|as_though|than|as|maybe|perhaps|what_if|if_only|how_come|how_dare|sometimes
+    why|how|what|who|where|when|while|after|before|since|whatever|way|once
+    <!@subject everything|anything|nothing|all >i
+    why|how|what|who|where|when @auxiliary not?
+    <!@anySubject am|should|will|can|do|does|did|is|are|would|could|was|have not? >@anySubject
+    my @word? @person and, all|none|one|some|most of, nothing|anything but
+    ^ yesterday|today|tonight|this_morning|last_night|last_week|recently|lately|earlier|later
+    ^ honestly|clearly|obviously|apparently|surely|probably|well|okay|ok|oh|ugh
+  `,
+};
+
+export const frames: FramePatterns = {
+  thoughtOpeners: `
+    i @adverb? do_not? @adverb? think|believe|guess|bet|suppose|suspect|doubt|assume|reckon >!about|of
+    i @adverb? wish|wished|hope|wonder|wondered|assumed|figured|believed|suspected
+    i am|was @degree? not? sure|convinced|certain
+    feel|feels|felt|feeling|seems|seemed @degree? like|as_if|as_though
+    i @adverb? feel|felt that >@anySubject|@determiner
+    i @adverb? feel >@subject
+    it is almost? like|as_if
+    makes|made me think|wonder|believe|question
+  `,
+  leadIns: `
+    i|and @adverb? thought to_myself? that? >!about|of
+    i|and @adverb? keep|kept|started|began|was|am|could_not_stop|can_not_stop|could_not_help thinking to_myself? that? >!about|of
+    i|and @adverb? started|began to think that? >!about|of
+    i @adverb? told|tell|said_to|keep_telling|kept_telling myself that?
+    my first|immediate|only|automatic? thought|thoughts was|is|were that?
+    all i could|can think was|is that?
+  `,
+  speechOpeners: `
+    he|she|they|@person|someone|i|we @adverb? has|have|had|is? said|says|say|told|tells|asked|asks|yelled|shouted|screamed|texted|replied|wrote|announced|explained|mentioned|complained|claims|claimed|admitted >!nothing|too|the_wrong|something
+    he|she|they|@person|someone @adverb? called|calls me
+    i was|got|have_been told
+  `,
+};

@@ -1,0 +1,82 @@
+import type { HintPatterns } from "@/types/lexicon";
+
+// The shapes of thought. The organizer counts them as evidence too.
+
+export const MIND_READING = `
+  @other else? @adverb? @adverb? think|thinks|thought|believe|believes|hate|hates|resent|resents|despise|despises|dislike|dislikes
+  @other @adverb? do|does not @adverb? @adverb? @minding
+  nobody|no_one else? @adverb? @adverb? @minding
+  @other @adverb? must|will|would|might|is_going_to|are_going_to @adverb? think|hate|judge|laugh
+  @other @adverb? is|are|must_be|will_be @adverb? not? @degree? @scheming
+  @other @adverb? is|are|must_be|will_be @adverb? not? @degree? @upset with|at|of|in|by me
+  on purpose, deliberately|intentionally, behind my back, to spite|annoy|hurt me
+`;
+
+export const PREDICTION = `
+  will|would|ill @adverb? never|always|ever, will|ill @adverb? not? @calamity
+  @be @adverb? not? @adverb? going to @calamity|be|happen|get|make|have_to|find|pass|work_out|change
+  never going to, what if, bound|doomed|destined to, rest of my life, forever
+`;
+
+export const BLAME = `
+  my|his|her|their|your own? fault, to blame, blame myself, because of me|him|her|them
+  i @adverb? have? ruined|caused|destroyed|blew|wrecked|messed|screwed|fucked
+  i @adverb? have? let ~2 down, i brought this on myself, if only i, i failed him|her|them|everyone|as
+`;
+
+export const SHOULD = "should|ought, supposed to, i must >!have|be";
+
+export const LABEL = `
+  @be @adverb? @degree? @degree? a|an|the? @degree? complete|total|big|huge|absolute? @harsh|@insult
+  @be @adverb? @degree? a|an|the @degree? @poor
+  @be @adverb? not|never ~2 enough, @be @adverb? no good, @be nothing|nobody $
+  like|what|such a|an complete|total? @insult
+`;
+
+export const hints: HintPatterns = {
+  kinds: {
+    mindReading: MIND_READING,
+    prediction: `${PREDICTION}, will, might >!have`,
+    absolute: `
+      always|never|ever|everyone|everybody|everything|nobody|nothing|no_one|forever|constantly
+      every single? time, all the time, anything right
+    `,
+    label: `${LABEL}, i am @degree? @poor`,
+    blame: BLAME,
+    should: `${SHOULD}, i have|need to be, i must`,
+  },
+  guesses: `
+    ${MIND_READING}
+    probably|maybe|perhaps|obviously|clearly|surely|seems|seemed|apparently|must_be|must_have|might
+    i @adverb? feel|felt|think|guess|bet|suppose|assume|suspect|sense, i just know, i can|could tell
+    i am @degree? sure, feels|felt|looks|looked like
+  `,
+  harm: `
+    @assault me|us|my_kids|my_children|my_son|my_daughter
+    @be|was|were|got|been|being @adverb? physically|sexually? @assaulted
+    threatened|threatens|threatening to kill|hurt|hit|beat|harm|take_the_kids
+    going_to|will|would|might|tried_to hurt|hit|beat me, tried to kill me
+    forced|forces|forcing himself|herself|sex, made|makes me have sex
+    threw|throws ~ at me, laid|lays|put|puts ~1 hand|hands on me, grabbed|grabs me|my_arm|my_throat|my_neck|my_hair
+    locked|locks me in, held|holds|pinned|pins me down|against, touched|touches me ~ without|inappropriately
+    abuse|abusive|abuser|rape|domestic_violence|sexual_assault, gets|got|is|was|became|becomes violent
+    afraid|scared|fear for my life|safety, not feel? safe at_home|with|around
+  `,
+  notHarm: `
+    it|that|this|reality|news|grief|truth|panic|anxiety|sadness|realization @adverb? hit|hits|struck me
+    hit|hits|struck me that|hard|like|up|how, beat|beats me at|to|in, ^ beats me, kicked me out|off
+    pushed|pushes|pushing me to|away, substance|alcohol|drug abuse, @assaulted by a? wave|thought|feeling
+    rain|weather|traffic|illness|injury|pandemic forced me
+  `,
+};
+
+export const harmWords = {
+  assault: `
+    hit|hits|hitting|beat|beats|beating|slap*|punch*|kick*|chok*|strangl*|shov*|pushed|pushes|struck
+    threaten*|rape*|raping|assault*|abus*|molest*|attacked|attacks|forced|forces|forcing|stalk*|groped
+  `,
+  assaulted: `
+    hit|beaten|slapped|punched|choked|strangled|threatened|raped|assaulted|abused|molested|attacked
+    stalked|groped|forced_to_have
+  `,
+};

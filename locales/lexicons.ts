@@ -1,0 +1,15 @@
+import type { Language } from "@/types/language";
+import type { Lexicon } from "@/types/lexicon";
+
+type Loader = () => Promise<{ lexicon: Lexicon }>;
+
+// One line per language. Each is evaluated when first needed, so start-up pays for none.
+const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
+  en: () => import("./en/lexicon"),
+};
+
+// Loads what the organizer knows about a language.
+export async function loadLexicon(language: Language): Promise<Lexicon> {
+  const { lexicon } = await (LOADERS[language] ?? LOADERS.en)();
+  return lexicon;
+}

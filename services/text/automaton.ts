@@ -1,0 +1,74 @@
+import { ANY_WORD, type GraphNode } from "./graph";
+import type { Word } from "./vocabulary";
+
+/**
+ * Every place in the graph that the words so far can lead to. States are worked out
+ * when first needed and then kept, so a word costs one look-up however many patterns
+ * there are, and nothing ever backtracks.
+ */
+export interface State<Ending> {
+  nodes: GraphNode[];
+  /** What the patterns that end here stand for. */
+  endings: Ending[];
+  /** By kind of word; null where no pattern goes on. */
+  next: Map<number, State<Ending> | null>;
+}
+
+export interface Automaton<Ending> {
+  first: State<Ending>;
+  /** Works out a step that `next` does not hold yet. */
+  explore(state: State<Ending>, word: Word): State<Ending> | null;
+}
+
+const MAX_STATES = 20_000;
+
+// Creates the automaton for a finished graph.
+export function createAutomaton<Ending>(
+  root: GraphNode,
+  endingsAt: Map<GraphNode, Ending[]>,
+): Automaton<Ending> {
+  const states = new Map<string, State<Ending>>();
+
+  function reach(node: GraphNode, reached: GraphNode[]): void {
+    if (reached.includes(node)) return;
+    reached.push(node);
+    node.skips?.forEach((next) => reach(next, reached));
+  }
+
+  function stateOf(reached: GraphNode[]): State<Ending> {
+    const key = reached.map((node) => node.id).join();
+    const state = states.get(key) ?? {
+      nodes: reached.filter((node) => node.edges),
+      endings: reached.flatMap((node) => endingsAt.get(node) ?? []),
+      next: new Map(),
+    };
+    states.set(key, state);
+    return state;
+  }
+
+  const start: GraphNode[] = [];
+  reach(root, start);
+  const first = stateOf(start);
+
+  function explore(state: State<Ending>, word: Word): State<Ending> | null {
+    if (states.size >= MAX_STATES) {
+      states.clear();
+      first.next.clear();
+    }
+    const { nodes } = state;
+    const { symbols } = word;
+    const reached: GraphNode[] = [];
+    for (let index = 0; index < nodes.length; index++) {
+      const edges = nodes[index]?.edges;
+      for (let at = 0; at <= symbols.length; at++) {
+        const targets = edges?.get(symbols[at] ?? ANY_WORD);
+        if (targets) for (const target of targets) reach(target, reached);
+      }
+    }
+    const next = reached.length > 0 ? stateOf(reached) : null;
+    state.next.set(word.kind, next);
+    return next;
+  }
+
+  return { first, explore };
+}
