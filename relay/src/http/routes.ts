@@ -1,26 +1,14 @@
 import type { HttpBindings } from "@hono/node-server";
 import { Hono, type Context } from "hono";
-import { bodyLimit } from "hono/body-limit";
 import { cors } from "hono/cors";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
-import {
-  MAX_RAW_TEXT_LENGTH,
-  MAX_SUBSCRIBER_ID_LENGTH,
-  STRUCTURE_PATH,
-  structureRequestSchema,
-  type StructureRequest,
-} from "../../../types/relay";
+import { STRUCTURE_PATH } from "../../../types/relay";
 import { nameError, Refusal } from "../refusal";
 import type { ListenSettings } from "../settings";
 import type { Structuring } from "../structuring";
 import { identifyNetwork } from "./network";
+import { limitBody, readRequest } from "./request";
 
-/** An emoji written as two \u escapes is the longest that JSON can make a character. */
-const MAX_BYTES_PER_CHARACTER = 12;
-export const MAX_BODY_BYTES =
-  MAX_RAW_TEXT_LENGTH * MAX_BYTES_PER_CHARACTER +
-  MAX_SUBSCRIBER_ID_LENGTH +
-  1_024;
 const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 export type Routes = Hono<{ Bindings: HttpBindings }>;
@@ -29,27 +17,6 @@ export interface RouteDependencies {
   structure: Structuring;
   checkHealth(): Promise<unknown>;
   log(line: string): void;
-}
-
-// Reads a valid request, or throws a refusal that names the bad fields but quotes nothing.
-async function readRequest(context: Context): Promise<StructureRequest> {
-  // A page on another site can post other types without asking first.
-  if (
-    !/^application\/json\s*(;|$)/i.test(
-      context.req.header("Content-Type") ?? "",
-    )
-  ) {
-    throw new Refusal("not_json");
-  }
-  const body: unknown = await context.req.json().catch(() => undefined);
-  const result = structureRequestSchema.safeParse(body);
-  if (result.success) return result.data;
-  const fields = new Set(
-    result.error.issues.map(({ path }) => path[0] ?? "body"),
-  );
-  throw new Refusal("bad_request", {
-    detail: `Check ${[...fields].join(", ")}.`,
-  });
 }
 
 // Turns a refusal into its reply.
@@ -93,24 +60,17 @@ export function createRoutes(
     return context.json({ status: "ok" });
   });
 
-  routes.post(
-    STRUCTURE_PATH,
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: (context) => refuse(context, new Refusal("too_large")),
-    }),
-    async (context) => {
-      const request = await readRequest(context);
-      const network = identifyNetwork(
-        context.env.incoming.socket.remoteAddress ?? "",
-        context.req.header("X-Forwarded-For"),
-        settings.TRUSTED_PROXIES,
-      );
-      return context.json(
-        await structure(request, { network, signal: context.req.raw.signal }),
-      );
-    },
-  );
+  routes.post(STRUCTURE_PATH, limitBody, async (context) => {
+    const request = await readRequest(context);
+    const network = identifyNetwork(
+      context.env.incoming.socket.remoteAddress ?? "",
+      context.req.header("X-Forwarded-For"),
+      settings.TRUSTED_PROXIES,
+    );
+    return context.json(
+      await structure(request, { network, signal: context.req.raw.signal }),
+    );
+  });
 
   routes.notFound((context) => refuse(context, new Refusal("not_found")));
   routes.onError((error, context) => {
