@@ -34,6 +34,7 @@ export type Classes = Record<string, Patterns>;
 /**
  * Evidence worth 4, 2 and 1 points. A clause's points are added up, but a match
  * that lies inside a longer one is not counted: write a longer pattern to overrule.
+ * Of two matches on the same words the stronger counts, and then the thought.
  */
 export interface WeightedPatterns {
   sure: Patterns;
@@ -66,6 +67,8 @@ export interface ClausePatterns {
   ends?: Patterns;
   /** Begins a clause that mostly shares its neighbour's column: "if", "który". */
   dependents?: Patterns;
+  /** Ends such a clause, where the link comes last: "たら", "면 #", "*rsem". */
+  dependentEnds?: Patterns;
   /**
    * Links that belong to neither side: "and", "because". They divide nothing by
    * themselves, and are trimmed where a column's text would begin with one.
@@ -75,7 +78,10 @@ export interface ClausePatterns {
   keepTogether?: Patterns;
 }
 
-/** Words that settle a clause's column outright. Commas beside them divide nothing. */
+/**
+ * Words that settle a clause's column outright. Commas between them and what they
+ * report divide nothing. Only a lead-in at the start of its clause is dropped.
+ */
 export interface FramePatterns {
   /** What follows is a thought, and these words are kept: "I feel like". */
   thoughtOpeners: Patterns;

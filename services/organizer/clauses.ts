@@ -22,6 +22,22 @@ const HELD = 8;
 const HELD_UNLESS_COMMA = 16;
 const IN_JOINER = 32;
 
+/** The flags that a match sets before its first word and after its last. */
+const FLAGS_AROUND: Record<
+  Exclude<BoundaryTag, "starts" | "joiners">,
+  [number, number]
+> = {
+  ends: [0, DIVIDES | FOLLOWS_CONNECTIVE],
+  dependents: [DIVIDES | DEPENDS, HELD_UNLESS_COMMA],
+  dependentEnds: [0, DIVIDES | DEPENDS],
+  keepTogether: [0, HELD_UNLESS_COMMA],
+  thoughtOpeners: [0, HELD],
+  leadIns: [0, HELD],
+  speechOpeners: [0, HELD],
+  thoughtClosers: [HELD, DIVIDES],
+  leadOuts: [HELD, DIVIDES],
+  speechClosers: [HELD, DIVIDES],
+};
 const OPENERS: BoundaryTag[] = ["thoughtOpeners", "leadIns", "speechOpeners"];
 const CLOSERS: BoundaryTag[] = ["thoughtClosers", "leadOuts", "speechClosers"];
 
@@ -34,20 +50,16 @@ function flag(marks: Marks, from: number, to: number, value: number): void {
 function mark(marks: Marks, { tag, from, to }: Match<BoundaryTag>): void {
   if (tag === "starts") {
     marks[from]! |= DIVIDES;
-  } else if (tag === "ends") {
-    marks[to]! |= DIVIDES | FOLLOWS_CONNECTIVE;
-  } else if (tag === "joiners") {
-    flag(marks, from, to - 1, IN_JOINER);
-  } else if (tag === "dependents" || tag === "keepTogether") {
-    if (tag === "dependents") marks[from]! |= DIVIDES | DEPENDS;
-    flag(marks, from + 1, to - 1, HELD);
-    marks[to]! |= HELD_UNLESS_COMMA;
-  } else if (OPENERS.includes(tag)) {
-    flag(marks, from + 1, to, HELD);
-  } else {
-    flag(marks, from, to - 1, HELD);
-    marks[to]! |= DIVIDES;
+    return;
   }
+  flag(marks, from + 1, to - 1, HELD);
+  if (tag === "joiners") {
+    flag(marks, from, to - 1, IN_JOINER);
+    return;
+  }
+  const [before, after] = FLAGS_AROUND[tag];
+  marks[from]! |= before;
+  marks[to]! |= after;
 }
 
 // Tells whether the marks and the punctuation put a new clause at a token.

@@ -39,7 +39,7 @@ function tagByKey<Key extends string>(
 // Compiles a lexicon's patterns into matchers that share one vocabulary.
 function compile(lexicon: Lexicon): Grammar {
   const { clauses, frames, thoughts, events, negation } = lexicon;
-  const { names, ...feelingContext } = lexicon.feelings;
+  const { names, self, ...feelingContext } = lexicon.feelings;
   const { kinds, ...otherHints } = lexicon.hints;
   const { builder, tokenize } = createReader(lexicon);
   return {
@@ -62,6 +62,7 @@ function compile(lexicon: Lexicon): Grammar {
     matchFeelingContext: createMatcher(
       builder,
       tagByKey<FeelingTag>({
+        self,
         ...feelingContext,
         negation: negation.words,
         notNegation: negation.except,

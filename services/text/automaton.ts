@@ -8,7 +8,7 @@ import type { Word } from "./vocabulary";
  */
 export interface State<Ending> {
   nodes: GraphNode[];
-  /** What the patterns that end here stand for. */
+  /** What the patterns that end here stand for, by rank. */
   endings: Ending[];
   /** By kind of word; null where no pattern goes on. */
   next: Map<number, State<Ending> | null>;
@@ -23,7 +23,7 @@ export interface Automaton<Ending> {
 const MAX_STATES = 20_000;
 
 // Creates the automaton for a finished graph.
-export function createAutomaton<Ending>(
+export function createAutomaton<Ending extends { rank: number }>(
   root: GraphNode,
   endingsAt: Map<GraphNode, Ending[]>,
 ): Automaton<Ending> {
@@ -39,7 +39,9 @@ export function createAutomaton<Ending>(
     const key = reached.map((node) => node.id).join();
     const state = states.get(key) ?? {
       nodes: reached.filter((node) => node.edges),
-      endings: reached.flatMap((node) => endingsAt.get(node) ?? []),
+      endings: reached
+        .flatMap((node) => endingsAt.get(node) ?? [])
+        .sort((a, b) => a.rank - b.rank),
       next: new Map(),
     };
     states.set(key, state);

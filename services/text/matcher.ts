@@ -26,6 +26,8 @@ type Condition = (tokens: Token[], at: number, scope: Scope) => boolean;
 
 interface Rule<Tag> {
   tag: Tag;
+  /** The place of its list, which orders matches on the same words. */
+  rank: number;
   before: Condition[];
   after: Condition[];
 }
@@ -34,7 +36,7 @@ const MAX_LOOK_BEHIND = 6;
 
 // Tells whether an automaton accepts tokens from `from`, ending at `to` if that is given.
 function accepts(
-  { first, explore }: Automaton<true>,
+  { first, explore }: Automaton<unknown>,
   tokens: Token[],
   from: number,
   to?: number,
@@ -57,7 +59,7 @@ function lookAround(builder: GraphBuilder, element: string): Condition {
   const isWanted = element.charAt(1) !== "!";
   const root = builder.createNode();
   const end = builder.addPath(root, [element.slice(isWanted ? 1 : 2)]);
-  const automaton = createAutomaton<true>(root, new Map([[end, [true]]]));
+  const automaton = createAutomaton(root, new Map([[end, [{ rank: 0 }]]]));
   if (element.startsWith(">")) {
     return (tokens, at) => accepts(automaton, tokens, at) === isWanted;
   }
@@ -120,10 +122,14 @@ export function createMatcher<Tag>(
 ): Matcher<Tag> {
   const root = builder.createNode();
   const rulesAt = new Map<GraphNode, Rule<Tag>[]>();
-  for (const [tag, patterns] of lists) {
+  for (const [rank, [tag, patterns]] of lists.entries()) {
     for (const pattern of splitList(patterns)) {
-      const { elements, before, after } = parse(builder, pattern);
-      addTo(rulesAt, builder.addPath(root, elements), { tag, before, after });
+      const { elements, ...conditions } = parse(builder, pattern);
+      addTo(rulesAt, builder.addPath(root, elements), {
+        tag,
+        rank,
+        ...conditions,
+      });
     }
   }
   const { first, explore } = createAutomaton(root, rulesAt);
