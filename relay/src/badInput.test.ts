@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { startModelServer, startRelayProcess } from "../testing";
 import { forThisTest } from "../testing/cleanUp";
 import { buildRequest, post, postBody } from "../testing/requests";

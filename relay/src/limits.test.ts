@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { post, postMany, tally } from "../testing/requests";
 import { FEBRUARY_FIRST, startTestRelay } from "../testing/testRelay";
 import { DAY_MS, startOfNextMonth } from "./periods";

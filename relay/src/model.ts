@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { structureSchema, type StructureRequest } from "../../types/relay";
+import { postJson } from "./http/postJson";
 import { nameError, Refusal } from "./refusal";
 import type { ModelSettings } from "./settings";
 
@@ -75,13 +76,13 @@ function readStructure(completion: unknown): Structure {
 // Calls an OpenAI-compatible endpoint once, with the text and its language alone.
 export function createModel(settings: ModelSettings): Model {
   const { MODEL_URL, MODEL_NAME, MODEL_API_KEY, MODEL_EXTRA_FIELDS } = settings;
-  const headers = {
-    "Content-Type": "application/json",
-    ...(MODEL_API_KEY && { Authorization: `Bearer ${MODEL_API_KEY}` }),
-  };
+  const url = new URL(`${MODEL_URL}/chat/completions`);
+  const headers: Record<string, string> = MODEL_API_KEY
+    ? { Authorization: `Bearer ${MODEL_API_KEY}` }
+    : {};
 
   return async ({ language, rawText }, signal) => {
-    const body = JSON.stringify({
+    const body = {
       max_completion_tokens: MAX_ANSWER_TOKENS,
       ...MODEL_EXTRA_FIELDS,
       model: MODEL_NAME,
@@ -94,21 +95,13 @@ export function createModel(settings: ModelSettings): Model {
       ],
       response_format: RESPONSE_FORMAT,
       store: false,
-    });
+    };
     try {
-      const response = await fetch(`${MODEL_URL}/chat/completions`, {
-        method: "POST",
-        headers,
-        body,
-        redirect: "error",
-        signal,
-      });
-      const answer = await response.text();
-      if (!response.ok)
-        throw new Refusal("model_failed", {
-          detail: `HTTP ${response.status}`,
-        });
-      return readStructure(JSON.parse(answer));
+      const { status, text } = await postJson(url, body, { headers, signal });
+      if (status !== 200) {
+        throw new Refusal("model_failed", { detail: `HTTP ${status}` });
+      }
+      return readStructure(JSON.parse(text));
     } catch (error) {
       throw error instanceof Refusal
         ? error

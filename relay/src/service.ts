@@ -20,6 +20,7 @@ export async function startService(
   settings: ListenSettings,
   { database, structure, now, log }: ServiceDependencies,
 ): Promise<Service> {
+  // Deletes expired rows. A failure waits for the next sweep.
   function sweep(): Promise<void> {
     return sweepExpired(database, now()).catch((error: unknown) =>
       log(`sweep_failed ${nameError(error)}`),

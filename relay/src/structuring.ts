@@ -41,6 +41,7 @@ async function withDeadline<T>(
   work: (signal: AbortSignal) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();
+  // Ends the work for a client that has left.
   function abandon(): void {
     controller.abort(new Refusal("client_gone"));
   }

@@ -35,10 +35,12 @@ export function requestStructure(
       CLOUD_TIMEOUT_MS,
     );
 
+    // Gives up because the caller asked.
     function cancel(): void {
       finish(failure("cancelled"));
     }
 
+    // Settles on the first outcome, and hangs up after a failure.
     function finish(outcome: CloudOutcome): void {
       clearTimeout(timer);
       signal.removeEventListener("abort", cancel);

@@ -13,6 +13,7 @@ export interface Aliases {
 
 // Keeps the links as hashes on both sides.
 export function createAliases(database: Database, now: () => number): Aliases {
+  // Gives the form in which a token is stored.
   function hashToken(token: string): string {
     return database.hash(`token:${token}`);
   }

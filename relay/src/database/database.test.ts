@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { afterTest } from "../../testing/cleanUp";
 import { describeOnEachDatabase } from "../../testing/databases";
 import { Refusal } from "../refusal";

@@ -10,6 +10,7 @@ export function openSqlite(path: string): Driver {
   const statements = new Map<string, Database.Statement>();
   let tail: Promise<unknown> = Promise.resolve();
 
+  // Runs one statement, prepared only the first time.
   async function run<Row>(
     sql: string,
     parameters: unknown[] = [],

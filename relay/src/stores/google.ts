@@ -61,6 +61,7 @@ export function createGoogleStore(
     }),
   }).purchases;
 
+  // Asks Google about a token. Null means that it knows no such purchase.
   async function findPurchase(
     token: string,
     signal: AbortSignal,
