@@ -6,7 +6,7 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import type { Language } from "@/types/language";
 import * as english from "./en/strings";
-import { loadTranslation } from "./translations";
+import { TRANSLATIONS } from "./translations";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -35,8 +35,12 @@ for (const [name, pattern] of Object.entries({ day: "PPP", time: "p" })) {
 
 // Loads a language's strings and shows the app in it.
 export async function applyLanguage(language: Language): Promise<void> {
-  const { strings, dateLocale } = await loadTranslation(language);
+  const { strings, dateLocale } = await (
+    TRANSLATIONS[language] ?? TRANSLATIONS.en!
+  )();
   dateLocales.set(language, dateLocale);
   i18n.addResourceBundle(language, "translation", strings);
   await i18n.changeLanguage(language);
+  // A browser picks its screen reader's voice and its fonts by this.
+  globalThis.document?.documentElement.setAttribute("lang", language);
 }

@@ -2,13 +2,14 @@ import type { Locale } from "date-fns/locale";
 import type { Language } from "@/types/language";
 import * as english from "./en/strings";
 
-interface Translation {
-  strings: Record<string, Record<string, string>>;
+export interface Translation {
+  strings: Record<keyof typeof english.strings, Record<string, string>>;
   dateLocale: Locale;
 }
 
-export async function loadTranslation(
-  _language: Language,
-): Promise<Translation> {
-  return english;
-}
+// English is built in as the fallback. Each other language loads when it is chosen.
+export const TRANSLATIONS: Partial<
+  Record<Language, () => Promise<Translation>>
+> = {
+  en: async () => english,
+};

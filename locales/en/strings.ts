@@ -1,10 +1,33 @@
-import { record, sections } from "./record";
-
 export { enUS as dateLocale } from "date-fns/locale/en-US";
 
 export const strings = {
-  sections,
-  record,
+  sections: {
+    situation: "Situation",
+    emotions: "Emotions",
+    thoughts: "Thoughts",
+    evidenceFor: "Evidence for",
+    evidenceAgainst: "Evidence against",
+    balancedThought: "Balanced thought",
+    feelingsAfterwards: "Feelings afterwards",
+  },
+
+  record: {
+    title: "Thought record",
+    date: "{{date, day}} · {{date, time}}",
+    empty: "Not filled in",
+    hotThought: "Hot thought",
+    belief: "Belief",
+    beliefOf: "Belief: {{value}}/100",
+    before: "Before",
+    after: "After",
+    notRated: "Not rated",
+    newFeeling: "New feeling",
+    nextStep: "One next step",
+    thoughtIsTrue: "This thought is true",
+    originalWords: "Original words",
+    notTherapy:
+      "CBT Journaling is a self-help tool. It is not therapy, medical advice or a crisis service.",
+  },
   common: {
     back: "Back",
     cancel: "Cancel",
@@ -129,11 +152,12 @@ export const strings = {
     stepFilled: "{{section}}, filled in",
     stepEmpty: "{{section}}, empty",
     remove: "Remove: {{item}}",
-    removed: "Removed",
+    removed: "Removed: {{item}}",
     undo: "Undo",
     suggested: "Suggested: {{value}}",
     discard: "Discard changes",
     discardBody: "The entry goes back to how it was when you opened it.",
+    organized: "Sorted from your words. Change anything that is not right.",
     erase: "Erase original words",
     eraseBody: "The seven sections stay as they are.",
     safety:
@@ -209,7 +233,7 @@ export const strings = {
     add: "Add a new feeling",
     eased: "It has eased. Even a small shift counts.",
     noBetter:
-      "It has not eased, and that is common. You can finish now, rate again later, or check one of these.",
+      "It has not eased, and that is common. You can finish now, or rate again later.",
     checkThought: "Was this the most painful thought?",
     checkBalanced: "Is the new thought believable?",
   },
@@ -247,6 +271,8 @@ export const strings = {
     otherCountry: "Another country",
     emergency: "In immediate danger",
     emergencyNumber: "Emergency number",
+    ambulance: "Ambulance",
+    police: "Police",
     helplines: "Someone to talk to",
     call: "Call {{number}}",
     callFailed:
@@ -332,6 +358,9 @@ export const strings = {
     replaceBody:
       "New backups will use a new code. Older backup files still need the old one.",
     create: "Create backup file",
+    progress: "Creating: {{percent}}%",
+    tooLarge:
+      "This journal is over the limit of {{megabytes}} MB for one backup file.",
     created: "Keep the file somewhere other than this device.",
     failed:
       "The backup file could not be made. Check that this device has free space.",
@@ -341,14 +370,17 @@ export const strings = {
     intro:
       "Entries from the file are added to this journal. Where both hold the same entry, the newer one is kept.",
     choose: "Choose backup file",
+    chosen: "File chosen. Enter its recovery code.",
     start: "Restore entries",
+    unreadable:
+      "That file could not be read. Save it to this device and try again.",
     progress: "Restoring: {{percent}}%",
     done_one: "{{count}} entry restored.",
     done_other: "{{count}} entries restored.",
     wrongCode: "That code does not open this file. Nothing was changed.",
-    incomplete:
+    damaged:
       "This file is cut off or damaged. Try another copy. Nothing was changed.",
-    notBackup: "This is not a CBT Journaling backup. Nothing was changed.",
+    notABackup: "This is not a CBT Journaling backup. Nothing was changed.",
     newerVersion:
       "This backup comes from a newer version of the app. Update the app first. Nothing was changed.",
     tooLarge:
