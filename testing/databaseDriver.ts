@@ -27,3 +27,17 @@ export function openNodeDriver(path: string): Driver {
     close: () => attempt(() => void connection.close()),
   };
 }
+
+// Every row of every table, under the table's name.
+export async function dumpTables(
+  driver: Pick<Driver, "rows">,
+): Promise<Record<string, unknown[]>> {
+  const dump: Record<string, unknown[]> = {};
+  const tables = await driver.rows(
+    "select name from sqlite_master where type = 'table'",
+    [],
+  );
+  for (const [name] of tables)
+    dump[String(name)] = await driver.rows(`select * from "${name}"`, []);
+  return dump;
+}

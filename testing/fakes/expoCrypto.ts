@@ -77,5 +77,7 @@ export async function aesDecryptAsync(
   if (additionalData) decipher.setAAD(additionalData);
   decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
   const text = decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES));
-  return new Uint8Array(Buffer.concat([text, decipher.final()]));
+  // Android returns a buffer of Cipher.getOutputSize, which may count the tag.
+  const unused = Buffer.alloc(TAG_BYTES);
+  return new Uint8Array(Buffer.concat([text, decipher.final(), unused]));
 }

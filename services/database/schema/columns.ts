@@ -2,14 +2,16 @@ import { customType, integer } from "drizzle-orm/sqlite-core";
 
 // SQLite's bindings cut text at a NUL, drop a leading BOM and replace lone
 // surrogates, each platform in its own way. U+0001 introduces an escape.
-const FRAGILE = /[\0\u0001\uFEFF\uD800-\uDFFF]/gu;
+// Whole pairs are matched only to be skipped: Babel mistranslates the u flag here.
+const FRAGILE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\u0001\uFEFF\uD800-\uDFFF]/g;
 const ESCAPED = /\u0001([0-9a-f]{4})/g;
 
 // Writes fragile characters as escapes that every platform stores unchanged.
 export function escapeText(text: string): string {
-  return text.replace(
-    FRAGILE,
-    (unit) => `\u0001${unit.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  return text.replace(FRAGILE, (unit) =>
+    unit.length > 1
+      ? unit
+      : `\u0001${unit.charCodeAt(0).toString(16).padStart(4, "0")}`,
   );
 }
 

@@ -42,3 +42,6 @@ export function owningEntry() {
     .notNull()
     .references(() => entriesTable.id, { onDelete: "cascade" });
 }
+
+/** Has a row while a deleted entry may have left stray copies in the file. */
+export const scrubDueTable = sqliteTable("scrubDue", { isDue: flag() });

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { openTestDatabase } from "@/testing/database";
 import { makeEmotion, makeEntry, makeThought } from "@/testing/entries";

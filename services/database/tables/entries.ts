@@ -9,6 +9,7 @@ import { appStateTable } from "../schema/appState";
 import { emptiedEntriesTable, entriesTable } from "../schema/entries";
 import { ensureAppState } from "./appState";
 import { readEntries } from "./readEntries";
+import { deleteAndScrub } from "./scrub";
 import { tidyEntry } from "./tidy";
 import { removeEntry, writeEntries } from "./writeEntries";
 
@@ -121,7 +122,7 @@ export function completeEntry(
   });
 }
 
-// Deletes an entry, and its part in any cluster.
+// Deletes an entry, its part in any cluster, and its words from the file.
 export function deleteEntry(database: Database, id: string): Promise<void> {
-  return database.transact((orm) => removeEntry(orm, id));
+  return deleteAndScrub(database, (orm) => removeEntry(orm, id));
 }

@@ -1,5 +1,3 @@
-import { sql } from "drizzle-orm";
-
 import type { AppState } from "@/types/appState";
 
 import type { Database } from "../database";
@@ -7,6 +5,7 @@ import { appStateTable, recoveryCodeTable } from "../schema/appState";
 import { clustersTable } from "../schema/clusters";
 import { emptiedEntriesTable, entriesTable } from "../schema/entries";
 import { ensureAppState, initialAppState } from "./appState";
+import { deleteAndScrub } from "./scrub";
 
 // Every other table cascades from these.
 const WIPED_TABLES = [
@@ -17,14 +16,12 @@ const WIPED_TABLES = [
 ];
 
 // Returns the database to a fresh install, except that the trial stays spent.
-export async function wipeJournal(database: Database): Promise<AppState> {
-  const state = await database.transact(async (orm) => {
+export function wipeJournal(database: Database): Promise<AppState> {
+  return deleteAndScrub(database, async (orm) => {
     const { trialEntriesUsed } = await ensureAppState(orm, database.createId);
     const fresh = { ...initialAppState(database.createId()), trialEntriesUsed };
     for (const table of WIPED_TABLES) await orm.delete(table);
     await orm.update(appStateTable).set(fresh);
     return fresh;
   });
-  await database.run((orm) => orm.run(sql`VACUUM`));
-  return state;
 }

@@ -81,6 +81,10 @@ CREATE TABLE `entries` (
 	`rawText` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `scrubDue` (
+	`isDue` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `emotions` (
 	`entryId` text NOT NULL,
 	`order` integer NOT NULL,
