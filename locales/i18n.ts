@@ -11,6 +11,7 @@ import { TRANSLATIONS } from "./translations";
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: typeof english.strings };
+    interpolationFormatTypeMap: { day: Date | number; time: Date | number };
   }
 }
 

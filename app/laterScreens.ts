@@ -1,0 +1,16 @@
+export { default as CaptureScreen } from "./journal/CaptureScreen";
+export { default as EditorScreen } from "./journal/EditorScreen";
+export { default as EntryDetailScreen } from "./journal/EntryDetailScreen";
+export { default as StructuringScreen } from "./journal/StructuringScreen";
+export { default as HiddenThoughtsScreen } from "./reframes/HiddenThoughtsScreen";
+export { default as ReframesScreen } from "./reframes/ReframesScreen";
+export { default as BackupScreen } from "./settings/BackupScreen";
+export { default as CrisisHelpScreen } from "./settings/CrisisHelpScreen";
+export { default as DisclaimerScreen } from "./settings/DisclaimerScreen";
+export { default as LanguageScreen } from "./settings/LanguageScreen";
+export { default as PaywallScreen } from "./settings/PaywallScreen";
+export { default as PrivacyScreen } from "./settings/PrivacyScreen";
+export { default as RestoreScreen } from "./settings/RestoreScreen";
+export { default as SettingsScreen } from "./settings/SettingsScreen";
+export { default as ClosedJournalScreen } from "./welcome/ClosedJournalScreen";
+export { default as LockScreen } from "./welcome/LockScreen";

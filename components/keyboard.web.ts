@@ -1,0 +1,6 @@
+// A browser shrinks the page for its keyboard and scrolls to the caret itself.
+export { Fragment as KeyboardProvider } from "react";
+export {
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardStickyView,
+} from "react-native";
