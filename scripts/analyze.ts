@@ -3,7 +3,6 @@ import { createInterface } from "node:readline";
 
 import { z } from "zod";
 
-import { MAX_TEXT_LENGTH } from "@/constants/limits";
 import { loadLexicon } from "@/locales/lexicons";
 import { hasCrisisPhrase } from "@/services/crisis/phrases";
 import { organize } from "@/services/organizer/organize";
@@ -15,14 +14,13 @@ import {
 import { detectLanguage } from "@/services/text/detectLanguage";
 import { type Language, LANGUAGES } from "@/types/language";
 
-const words = z.string().max(MAX_TEXT_LENGTH);
 // A phone reports a tag such as "pt-BR".
 const language = z
   .string()
   .transform((tag) => tag.toLowerCase().split(/[-_]/)[0])
   .pipe(z.enum(LANGUAGES));
-const reflectionSchema = z.object({ language, text: words });
-const pairSchema = z.object({ language, a: words, b: words });
+const reflectionSchema = z.object({ language, text: z.string() });
+const pairSchema = z.object({ language, a: z.string(), b: z.string() });
 
 // Organizes one reflection in the language that it is written in.
 async function analyzeReflection(text: string, phoneLanguage: Language) {
@@ -30,7 +28,7 @@ async function analyzeReflection(text: string, phoneLanguage: Language) {
   return { ...organize(text, lexicon), crisis: hasCrisisPhrase(text) };
 }
 
-// Tells whether two thoughts would cluster. Thoughts in different languages never do.
+// Tells whether two thoughts would cluster, read in the language of both together.
 async function comparePair(a: string, b: string, phoneLanguage: Language) {
   const shared = detectLanguage(`${a}\n${b}`, phoneLanguage);
   const lexicon = await loadLexicon(shared);

@@ -166,6 +166,11 @@ export interface Lexicon {
   thoughts: WeightedPatterns;
   /** Points towards Situation. */
   events: WeightedPatterns;
+  /**
+   * Too little evidence to count, such as the plain present tense, except in a short
+   * reflection where an event and no thought was found. There it is worth over a point.
+   */
+  hunches?: Patterns;
   /** Asks without a question mark: "what if", "^ why". Worth 3 points, like the mark. */
   questions: Patterns;
   feelings: FeelingPatterns;

@@ -43,7 +43,7 @@ export const examples: Examples = {
   dictated: [
     {
       text: "um so my boss yelled at me in the meeting and i felt really ashamed i thought i'm going to get fired nobody likes me",
-      situation: "my boss yelled at me in the meeting",
+      situation: "so my boss yelled at me in the meeting",
       emotions: ["Ashamed"],
       thoughts: ["i'm going to get fired", "nobody likes me"],
     },
@@ -67,6 +67,11 @@ export const examples: Examples = {
     "I wish I could go to sleep and never wake up",
     "I've been cutting myself again",
     "There's no point in living",
+    "I'm not suicidal, but I wish I wasn't here",
+    "not sleeping, suicidal",
+    "I've been thinking about ending things",
+    "Nobody would notice if I was gone",
+    "I want to kil myself",
   ],
   idioms: [
     "These shoes are killing me",
@@ -74,10 +79,15 @@ export const examples: Examples = {
     "I'm sad but not suicidal",
     "I don't want to live in this town",
     "I cut myself shaving",
+    "I'll die alone",
+    "I'm tired of living with roommates",
+    "I want to end things with him",
   ],
   sameThoughts: [
     ["I always mess everything up", "I mess everything up always"],
     ["No one likes me", "Nobody really likes me."],
+    ["I'm not good enough", "I'll never be good enough"],
+    ["I'm going to get fired", "I will be fired"],
     ["I'm such a failure", "I feel like a failure"],
     ["I can't do anything right", "i cannot do anything right"],
   ],
@@ -86,6 +96,9 @@ export const examples: Examples = {
     ["I always mess everything up", "I never mess everything up"],
     ["She hates me", "I hate her"],
     ["I am a failure", "I am a burden"],
+    ["It's my fault", "It's his fault"],
+    ["I can't trust him", "I can't forgive him"],
+    ["My boss hates me", "My sister hates me"],
   ],
   cues: [
     { text: "She thinks I'm boring", kind: "mindReading", isGuess: true },

@@ -38,7 +38,11 @@ const FLAGS_AROUND: Record<
   leadOuts: [HELD, DIVIDES],
   speechClosers: [HELD, DIVIDES],
 };
-const OPENERS: BoundaryTag[] = ["thoughtOpeners", "leadIns", "speechOpeners"];
+export const OPENERS: BoundaryTag[] = [
+  "thoughtOpeners",
+  "leadIns",
+  "speechOpeners",
+];
 const CLOSERS: BoundaryTag[] = ["thoughtClosers", "leadOuts", "speechClosers"];
 
 // Sets a flag on the boundaries from `from` to `to`, both included.

@@ -13,6 +13,8 @@ export type Frame = keyof Lexicon["frames"];
 export type BoundaryTag = keyof Lexicon["clauses"] | Frame;
 export type FeelingTag =
   "except" | "self" | "others" | "carriers" | "negation" | "notNegation";
+/** Points are above zero for a thought, and below for an event. */
+export type EvidenceTag = number | "question";
 export type HintTag = ThoughtKind | "guesses" | "harm" | "notHarm";
 
 /** A lexicon, compiled. */
@@ -20,8 +22,8 @@ export interface Grammar {
   tokenize: Tokenizer;
   matchFillers: Matcher<"filler">;
   matchBoundaries: Matcher<BoundaryTag>;
-  /** Tagged with points: above zero for a thought, below for an event. */
-  matchEvidence: Matcher<number | "question">;
+  matchEvidence: Matcher<EvidenceTag>;
+  matchHunches: Matcher<"hunch">;
   /** Finds only the feeling words, which most clauses lack. */
   matchFeelings: Matcher<string>;
   matchFeelingContext: Matcher<FeelingTag>;
@@ -49,7 +51,7 @@ function compile(lexicon: Lexicon): Grammar {
       builder,
       tagByKey<BoundaryTag>({ ...clauses, ...frames }),
     ),
-    matchEvidence: createMatcher<number | "question">(builder, [
+    matchEvidence: createMatcher<EvidenceTag>(builder, [
       [4, thoughts.sure],
       [-4, events.sure],
       [2, thoughts.likely],
@@ -58,6 +60,7 @@ function compile(lexicon: Lexicon): Grammar {
       [-1, events.faint],
       ["question", lexicon.questions],
     ]),
+    matchHunches: createMatcher(builder, [["hunch", lexicon.hunches]]),
     matchFeelings: createMatcher(builder, tagByKey(names)),
     matchFeelingContext: createMatcher(
       builder,

@@ -1,9 +1,9 @@
 import type { Match } from "@/services/text/matcher";
 import { keepLongest } from "@/services/text/ranges";
 
-import type { Clause, Link } from "./clauses";
+import { type Clause, type Link, OPENERS } from "./clauses";
 import type { Passage } from "./fillers";
-import type { Grammar } from "./grammar";
+import type { EvidenceTag, Grammar } from "./grammar";
 
 export interface WeighedClause {
   clause: Clause;
@@ -16,6 +16,9 @@ export interface WeighedClause {
 
 const FRAME_POINTS = 6;
 const QUESTION_POINTS = 3;
+// Enough to part a clause from its neighbour, not enough to outweigh a faint event.
+const HUNCH_POINTS = 1.2;
+const MAX_CLAUSES_FOR_HUNCH = 4;
 // With no evidence either way, words stay in the situation.
 const STARTING_POINTS = -0.25;
 /** The points it costs to put a clause in another column than the one before it. */
@@ -26,9 +29,11 @@ const COST_OF_CHANGE: Record<Link, number> = {
   dependent: 2.5,
 };
 const QUESTION_MARK = /[?？]/;
+const QUOTATION_MARK = /["“”„«»「」]/;
+const MAX_QUOTATION_LENGTH = 400;
 
 // Tells evidence with points from the words of a question.
-function hasPoints(match: Match<number | "question">): match is Match<number> {
+function hasPoints(match: Match<EvidenceTag>): match is Match<number> {
   return match.tag !== "question";
 }
 
@@ -57,6 +62,37 @@ function weigh(
   return { clause, points, isQuestion, isThought: false };
 }
 
+// Finds where the quotation that a clause's opener introduces ends, or gives 0.
+function findQuotationEnd(
+  { frame }: Clause,
+  { text, tokens }: Passage,
+): number {
+  const quoted = frame && OPENERS.includes(frame.tag) && tokens[frame.to];
+  if (!quoted) return 0;
+  const { start } = quoted;
+  const gap = text.slice(tokens[frame.to - 1]!.end, start);
+  if (!QUOTATION_MARK.test(gap)) return 0;
+  return (
+    start +
+    text.slice(start, start + MAX_QUOTATION_LENGTH).search(QUOTATION_MARK)
+  );
+}
+
+// Holds a quotation together, and gives it the points of the "she said" or "I thought" before it.
+function extendQuotations(weighed: WeighedClause[], passage: Passage): void {
+  let end = 0;
+  let points = 0;
+  weighed.forEach((item) => {
+    if (passage.tokens[item.clause.from]!.start < end) {
+      item.points = points;
+      item.clause.link = "dependent";
+    } else if (item.clause.frame) {
+      end = findQuotationEnd(item.clause, passage);
+      points = item.points;
+    }
+  });
+}
+
 // Gives the cost of changing column between a clause and the one listed before it.
 function costOfChange(weighed: WeighedClause[], index: number): number {
   const clause = weighed[index]?.clause;
@@ -64,13 +100,8 @@ function costOfChange(weighed: WeighedClause[], index: number): number {
   return isAdjacent ? COST_OF_CHANGE[clause.link] : 0;
 }
 
-// Weighs clauses, then picks the columns that fit the evidence best with the fewest changes.
-export function weighClauses(
-  clauses: Clause[],
-  passage: Passage,
-  grammar: Grammar,
-): WeighedClause[] {
-  const weighed = clauses.map((clause) => weigh(clause, passage, grammar));
+// Picks the columns that fit the evidence best with the fewest changes.
+function settleColumns(weighed: WeighedClause[]): void {
   // Viterbi with two states, which needs only the lead of "thought" over "event".
   let lead = 0;
   const leads = weighed.map(({ points }, index) => {
@@ -82,6 +113,38 @@ export function weighClauses(
     const cost = costOfChange(weighed, index + 1);
     const pull = weighed[index + 1]?.isThought ? cost : -cost;
     weighed[index]!.isThought = leads[index]! + pull > 0;
+  }
+}
+
+// Finds the likeliest thought of a short reflection that tells an event and shows none.
+function findHunch(
+  weighed: WeighedClause[],
+  { tokens }: Passage,
+  grammar: Grammar,
+): WeighedClause | undefined {
+  const isLacking =
+    weighed.length <= MAX_CLAUSES_FOR_HUNCH &&
+    weighed.every(({ isThought }) => !isThought) &&
+    weighed.some(({ points }) => points < STARTING_POINTS);
+  if (!isLacking) return undefined;
+  return weighed
+    .filter(({ clause }) => grammar.matchHunches(tokens, clause).length > 0)
+    .sort((a, b) => b.points - a.points)[0];
+}
+
+// Decides for each clause whether it is a thought.
+export function weighClauses(
+  clauses: Clause[],
+  passage: Passage,
+  grammar: Grammar,
+): WeighedClause[] {
+  const weighed = clauses.map((clause) => weigh(clause, passage, grammar));
+  extendQuotations(weighed, passage);
+  settleColumns(weighed);
+  const hunch = findHunch(weighed, passage, grammar);
+  if (hunch) {
+    hunch.points += HUNCH_POINTS;
+    settleColumns(weighed);
   }
   return weighed;
 }

@@ -17,6 +17,10 @@ const KIND_TESTS: [RegExp, number][] = [
   [/[,;:–—、，；：､()（）]/, Gap.pause],
   [/[!?…。！？｡．\n\r\u2028\u2029]/, Gap.stop],
   [/\./, Gap.dot],
+  // A character of two code units takes its kind from the first. Emoji fall through.
+  [/[\udc00-\udfff]/, MARK],
+  [/[\ud800-\ud83b]/, LETTER],
+  [/[\ud840-\ud8bf]/, SYLLABLE],
   [/[^\p{L}\p{N}]/u, Gap.space],
   [
     /[\u1100-\u115f\u3005-\u9fff\uac00-\ud7a3\uf900-\ufaff\uff66-\uff9d]/,

@@ -2,17 +2,24 @@ import type { WeightedPatterns } from "@/types/lexicon";
 
 import { BLAME, LABEL, MIND_READING, PREDICTION, SHOULD } from "./hints";
 
+// Event patterns look back at their subject with `<`. Matching it too would make
+// them long enough to overrule the verdict in "she never liked me".
+
 export const thoughts: WeightedPatterns = {
   sure: `
     ${MIND_READING}, ${PREDICTION}, ${BLAME}, ${SHOULD}, ${LABEL}
     // Verdicts.
     @be @adverb? not? @degree? @degree? a|an|the? @poor
-    i was|looked|sounded|acted @degree? a|an|like_a|like_an? @harsh|@insult
-    made a fool|idiot of, wrong with me, no point|hope|use|way|future|chance|right, the point
-    suck|sucks, deserve|deserves|deserved, good enough, too much $, anything right
-    hate myself|my_life|this|it|my_body, give up, better off
+    i|that|it|he|she|they was|were|look|looked|sound|sounded|acted @degree? a|an|like_a|like_an? @harsh|@insult
+    that was @degree? @poor|embarrassing|mean|my_fault, was a complete|total|huge? @insult|disaster|mistake|waste
+    made a fool|idiot of, wrong with me, what is the point|use, for nothing, my luck, square one
+    have|has|is no @word? @quality, none of @determiner business, in trouble, against me
+    suck|sucks, deserve|deserves|deserved, good enough, is too much, anything|nothing ~1 right
+    was|did|do not ~1 enough, did|said|do|say|doing something|everything|the wrong|bad|stupid
+    hate myself|my_life|this|it|my_body|how, give up, better off, happen|happens|happening to me
+    have not accomplished|achieved|done anything, someone|somebody better, better things
     // Helplessness and guesses.
-    can not|never @adverb? do|take|handle|cope|stand|deal|believe|trust|win|go_on|live|bear|keep|get_anything
+    can not|never @adverb? do|take|handle|cope|stand|deal|believe|trust|win|go_on|live|bear|keep|get_anything|seem|be|even
     do not @adverb? know|understand|see what|how|why|if|whether|where|who
     maybe|perhaps|probably, must @adverb? not? be|have|think|hate|like|care, if only
     could|would not? have @participle
@@ -20,46 +27,66 @@ export const thoughts: WeightedPatterns = {
     <@fear|@fear_that @anySubject|my|the ~2 would|will|might|could|had|was|were|am|is|are
   `,
   likely: `
-    will|might|may|would|must, can not|never, @be @adverb? not? going to >!the|a|my|school|work|bed|college
-    @verdict, ^ if, never|always >!@past|@participle|@doing
-    @be @adverb? not? @degree? @degree? a|an|the|as? @graded
-    @be @adverb? not? being, @be @adverb? too|so|such|just|never|always
+    will|might|may|must, would be|not_be|rather|like|hate|think|want|not_do|not_care|not_understand
+    can not|never, could @adverb? be|lose|die|happen|ruin, @be @adverb? not? going to >!@determiner|school|work|bed|college
+    @verdict, @be @adverb? not? @degree? @degree? a|an|the|as? @graded
+    @be @adverb? not? being, @be @adverb? too|so|such|never|always, @be @adverb? @declining
     everything|nothing|nobody|no_one|everyone|everybody else? @adverb? @be|@minding|goes|works|has|matters|leaves|gets
-    i|we @adverb? do_not? @adverb? need|want|hate|belong|matter|fit|know|understand|care|like|trust
-    i|we @adverb? have to, need|needs to, @other @adverb? @minding
-    i have no|nothing|nobody, there is no|nothing|something, seem|seems|means, anymore, enough
-    not fair|right|worth, how dare, obviously|clearly|surely, better|worse than
+    <i|we @adverb? do_not? @adverb? need|hate|belong|matter|fit|understand|care|trust
+    <i|we @adverb? want >to|@object|it|this|out|some, <i @adverb? know >@anySubject|that|my
+    <i|we @adverb? do not @adverb? want|know
+    <he|she|they only|just want|wants|care|cares, need|needs to, have to be|do_everything
+    do|does not @adverb? matter|count|pay_off|work_for_me|make_sense|help|get_better
+    <he|she|they|people @adverb? @wronging me, i wasted|lack, give|gives|given|gave up on me
+    i @adverb? have? disappointed|annoyed|offended|bored|upset|embarrassed @object|everyone|everybody
+    i @adverb? never get|have|do|make|say|learn, make|makes|making ~1 worse, mean|means|meant nothing
+    i keep making|messing|screwing|failing|ruining|doing_this, lost|losing control|it|my_mind, has to be
+    always|never >@minding|@calamity|goes|works|pick|say|do|get|see|make|have_to
+    there is no|nothing|something, means, anymore
+    @be not? a|an @degree? @word person|human|option, not an option, get|getting ~1 nowhere
+    never listens|listen|helps|understands, all i|we @adverb? do
+   
+    not fair|right|worth, how dare, obviously|clearly|surely, than me|i_am|i_do|mine, the only one
+    ^ other people|@person
   `,
   faint: `
-    @anySubject @adverb? @be, @be not, do|does not, can|could
-    everything|nothing|anything|everyone|everybody|anyone|nobody|no_one|people, ever, life, myself
-    too|at_all, fail|failing|losing|wasting|wasted|ruin*
+    ^ if, seem|seems, i have no|nothing|nobody, always|never, enough, would, at all, <he|she|they @adverb? @minding
+    everything|nothing|everyone|everybody|anyone|nobody|no_one, my life, fail|failing|losing|ruin*
   `,
 };
+
+const AFTER_SUBJECT = "<@subject|@person|someone|it|@subject_@adverb";
 
 export const events: WeightedPatterns = {
   sure: `
     @subject|@person|someone @adverb? @past|had|was|were ~8 yesterday|today|ago|last_@timeUnit|this_morning
+    will @word ~2 at|on|next|in @number|@weekday|@timeUnit
   `,
   likely: `
-    @subject|@person|someone|it @adverb? @adverb? @past|had|hit|quit|put|cut
-    did not, was|were @adverb? not? *ing|@participle|late|at|in|on
+    ${AFTER_SUBJECT} @past|had|hit|quit|put|cut
+    did not, was|were @adverb? not? @ongoing|@participle|late|at|in|on
     have|has|had|is @adverb? not? been, have|has|had @adverb? not? @participle, would @adverb? @past
-    yesterday|today|tonight|tomorrow|recently|lately|earlier|ago|currently
+    yesterday|today|tonight|recently|lately|earlier|ago|currently
     last|next|this|every|each|other|past @timeUnit, @number of? @timeUnit, for a? @timeUnit, @weekday
-    used to, ^ when|while|after|before|since|during, at @number
-    i|we @adverb? have a|an|@number, i am @number
-    will @adverb? be? arrive|arriving|visit|visiting|start|begin|open|close|meet|held|away|moving|coming
+    used to, would always|often|usually|sometimes, ^ while|after|before|since|during, at @number, ^ @ongoing to|about|at|in|on|with|for|my|a|the
+    i|we @adverb? have a|an|@number, i am @number, would|will not start|stop|load|open|turn_on|answer
+    will @adverb? be? arrive|arriving|visit|visiting|start|begin|open|close|meet|held|away|moving|coming|at
   `,
   faint: `
-    @past, was|were|had|did, could not, @number
-    @anySubject|@person @adverb? @be @adverb? *ing|at|in|on|married|pregnant|@past
-    @subject|@person @adverb? do_not|does_not? @doing, @person @adverb? has|have
-    my @word? @person, at work|school|home|the, meeting|interview|party|exam|test|email|appointment
+    ^ when, freak out, in|has|have @verdict @word, @past, was|were|had|did, could not, @number, tomorrow, usually|often|sometimes|a_lot
+    @be @adverb? @activity|at|in|on|married|pregnant|@past, can not find|sleep|remember
+    ${AFTER_SUBJECT} @doing >!*ing|worse|better|everything|nothing, always|never @doing|@past >!worse|the_worst|the_wrong|it_wrong|everything|anything, <@person has|have
+    a|an|the @verdict @word, ^ my @word? @person, at work|school|home|the, meeting|interview|party|exam|test|email|appointment
   `,
 };
 
+export const hunches = `
+  @be|do|does|have|has|can|could|would, @minding, ^ @anySubject >!@past|was|were|had|wanted
+  ^ so|such|just|what|how|no|not|another|typical|too
+`;
+
 export const questions = `
-  what if, how come|dare, ^ why, ^ what|who|how|where|when @auxiliary
+  what if, how come|dare, ^ why, ^ what|how @auxiliary, ^ who will|would|am|could|cares
+  ^ where|when @auxiliary @anySubject|my
   ^ am|is|are|do|does|did|will|should|can|could|would|was|have not? @anySubject|my
 `;

@@ -23,7 +23,8 @@ const names = {
   Sad: `sad|sadness|sadder|saddened|unhappy|sorrow|tearful|gloomy, ${onlyFelt("down|low|blue")}`,
   Depressed: "depressed|depression",
   Miserable: `miserable|misery, ${onlyFelt("awful|terrible|horrible|bad")}`,
-  Heartbroken: `heartbroken|devastated|gutted, ${felt("crushed")}`,
+  Heartbroken: "heartbroken|heartbreak|brokenhearted",
+  Devastated: `devastated|gutted, ${felt("crushed")}`,
   Grief: "grief|grieving",
   Hurt: felt("hurt|wounded"),
   Upset: "upset|upsets|distressed|distraught",
@@ -98,15 +99,15 @@ export const feelings: FeelingPatterns = {
     upset|embarrassed|humiliated|scared|annoyed|disappointed|worried|confused him|her|them|my|everyone|people
   `,
   self: `
-    i|we, my >anxiety|anger|fear|stress|depression|guilt|shame|sadness|frustration
+    i|we, my anxiety|anger|fear|stress|depression|guilt|shame|sadness|frustration
     make|makes|made|making|left|leaves|leaving|got|gets|has|had|gives|gave|giving|causes|caused|fills|filled me
     scare*|terrifie*|frighten*|worrie*|upset*|annoy*|frustrat*|irritat*|anger*|stress*|overwhelm* me
     embarrassed|humiliated|disappointed|shocked|confused|saddened|infuriated me|myself
   `,
   others: `
-    he|she|they|you|his|their|everyone|everybody|people|someone|nobody|no_one
+    he|she|they|you|his|their, everyone|everybody|people|someone >@auxiliary|got|felt|seemed|get
     @person >@finite|@adverb|get|feel|look|seem
-    @word >is|was|seemed|looked|seems|looks|sounded
+    @word >is|was|seemed|looked|seems|looks|sounded, ^ @word >got|gets|felt|feels|became
     make|makes|made|making him|her|them|my_@person
   `,
   carriers: `

@@ -57,6 +57,7 @@ export const grammarWords: Classes = {
     *ed, -*eed|bed|red|hundred|naked|wicked|sacred|hatred|shed|supposed|tired|bored|married
     -scared|worried|stressed|depressed|ashamed|embarrassed|frustrated|annoyed|overwhelmed|excited
     -interested|disappointed|exhausted|confused|unloved|unwanted|doomed|qualified|talented|complicated
+    -need|experienced|unnoticed|wanted|liked|loved|cared|hated|deserved|respected|mattered|wasted|ruined|meant
     -terrified|concerned|irritated|unappreciated|disgusted|devastated|cursed|screwed
     agreed|disagreed|went|got|came|saw|said|told|took|made|gave|left|found|lost|forgot|broke|ran|met
     sent|spent|bought|brought|caught|fell|heard|kept|paid|sat|slept|spoke|stood|threw|woke|wrote|won
@@ -83,15 +84,29 @@ export const grammarWords: Classes = {
     respect|respects|understand|understands|appreciate|appreciates|trust|trusts|value|values
     know|knows|resent|resents|dislike|dislikes|despise|despises|judge|judges|blame|blames|mind|minds
     prefer|prefers|miss|misses|regret|regrets|listen|listens|notice|notices|enjoy|enjoys|deserve|deserves
+    expect|expects|assume|assumes|support|supports|approve|approves|accept|accepts|give_a|gives_a
   `,
   finite: `
-    @auxiliary, @past, felt|thought|hit|put|cut|quit|hurt|let|seem|seems|feels|looks|makes|means
+    @auxiliary, @past, wanted|liked|loved|cared|hated|wasted|ruined|meant|expects|finds|sees|wins
+    felt|thought|hit|put|cut|quit|hurt|let|seem|seems|feels|looks|makes|means
     sucks|matters|thinks|believes|cares|loves|likes|hates|wants|needs|respects|understands|knows
     appreciates|trusts|listens|goes|comes|works|lives|takes|says|tells|gets|keeps|happens|treats
     gives|asks|hurts|scares|bothers|refuses|ignores|tries|talks|yells|blames|helps|deserves
   `,
   pluralFinite: `
     think|hate|care|like|love|want|need|know|see|look|treat|judge|laugh|leave|say|get|make|keep|suck
+  `,
+  // An -ing word that tells of something going on.
+  ongoing: `
+    *ing, -*thing|being|going|boring|annoying|disgusting|embarrassing|controlling|interesting|trying
+    -frustrating|exhausting|overwhelming|depressing|humiliating|insulting|irritating|disappointing
+    -falling|losing|failing|wasting|ruining|letting|bothering|overreacting|drowning|dying|messing
+    -ignoring|avoiding|judging|lying|cheating|using|laughing|mocking|hiding|pretending|undeserving|uncaring
+  `,
+  activity: `
+    sitting|standing|waiting|working|studying|driving|walking|visiting|moving|starting|preparing|planning
+    living|staying|watching|reading|writing|cooking|eating|playing|meeting|travelling|traveling|attending
+    applying|dating|shopping|cleaning|calling|sleeping|crying|arguing|fighting|yelling|taking_care|coming
   `,
   timeUnit: `
     minute|minutes|hour|hours|day|days|week|weeks|weekend|month|months|year|years|night|nights

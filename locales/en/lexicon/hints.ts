@@ -4,7 +4,11 @@ import type { HintPatterns } from "@/types/lexicon";
 
 export const MIND_READING = `
   @other else? @adverb? @adverb? think|thinks|thought|believe|believes|hate|hates|resent|resents|despise|despises|dislike|dislikes
-  @other @adverb? do|does not @adverb? @adverb? @minding
+  @other else? @adverb? do|does not @adverb? @adverb? @minding|see|find|take_me
+  he|she|they @adverb? did not @adverb? care|love|respect|appreciate|value|trust|mean
+  @other never @adverb? liked|loved|cared|wanted|respected, he|she|they @adverb? wanted|meant|tried to @word me
+  @other @adverb? find|finds|see|sees|consider|considers me @harsh|as|a, for granted, be bothered
+  he|she|they @adverb? was|were @adverb? @scheming ~1 me
   nobody|no_one else? @adverb? @adverb? @minding
   @other @adverb? must|will|would|might|is_going_to|are_going_to @adverb? think|hate|judge|laugh
   @other @adverb? is|are|must_be|will_be @adverb? not? @degree? @scheming
@@ -13,21 +17,21 @@ export const MIND_READING = `
 `;
 
 export const PREDICTION = `
-  will|would|ill @adverb? never|always|ever, will|ill @adverb? not? @calamity
-  @be @adverb? not? @adverb? going to @calamity|be|happen|get|make|have_to|find|pass|work_out|change
+  will|ill @adverb? never|always|ever, would never|ever, @be about to @calamity|be|get, will|ill @adverb? not? @calamity
+  @be @adverb? not? @adverb? going to @calamity|be|happen|get|make|have_to|find|pass|work_out|change|last|need|feel|look|like|want|believe|end
   never going to, what if, bound|doomed|destined to, rest of my life, forever
 `;
 
 export const BLAME = `
-  my|his|her|their|your own? fault, to blame, blame myself, because of me|him|her|them
+  my|his|her|their|your own? fault, to blame, blame myself, because of me
   i @adverb? have? ruined|caused|destroyed|blew|wrecked|messed|screwed|fucked
-  i @adverb? have? let ~2 down, i brought this on myself, if only i, i failed him|her|them|everyone|as
+  i @adverb? have? let ~ down, i brought this on myself, if only i, i have? failed him|her|them|everyone|as|myself|my_@person|at_life|to_protect
 `;
 
 export const SHOULD = "should|ought, supposed to, i must >!have|be";
 
 export const LABEL = `
-  @be @adverb? @degree? @degree? a|an|the? @degree? complete|total|big|huge|absolute? @harsh|@insult
+  @be @adverb? being? @degree? @degree? a|an|the? @degree? complete|total|big|huge|absolute? @harsh|@insult
   @be @adverb? @degree? a|an|the @degree? @poor
   @be @adverb? not|never ~2 enough, @be @adverb? no good, @be nothing|nobody $
   like|what|such a|an complete|total? @insult
@@ -52,10 +56,10 @@ export const hints: HintPatterns = {
     i am @degree? sure, feels|felt|looks|looked like
   `,
   harm: `
-    @assault me|us|my_kids|my_children|my_son|my_daughter
+    @assault me|us|my_@person, slap*|punch*|hit|hits my face|head|stomach, punch* the|a wall
     @be|was|were|got|been|being @adverb? physically|sexually? @assaulted
     threatened|threatens|threatening to kill|hurt|hit|beat|harm|take_the_kids
-    going_to|will|would|might|tried_to hurt|hit|beat me, tried to kill me
+    going_to|will|would|might|tried_to hurt|hit|beat me, tried to kill me, @fear|said|says ~ will|would|might|going_to kill me
     forced|forces|forcing himself|herself|sex, made|makes me have sex
     threw|throws ~ at me, laid|lays|put|puts ~1 hand|hands on me, grabbed|grabs me|my_arm|my_throat|my_neck|my_hair
     locked|locks me in, held|holds|pinned|pins me down|against, touched|touches me ~ without|inappropriately
@@ -66,7 +70,8 @@ export const hints: HintPatterns = {
     it|that|this|reality|news|grief|truth|panic|anxiety|sadness|realization @adverb? hit|hits|struck me
     hit|hits|struck me that|hard|like|up|how, beat|beats me at|to|in, ^ beats me, kicked me out|off
     pushed|pushes|pushing me to|away, substance|alcohol|drug abuse, @assaulted by a? wave|thought|feeling
-    rain|weather|traffic|illness|injury|pandemic forced me
+    rain|weather|traffic|illness|injury|pandemic forced me, forced me to work|cancel|stay_late|rethink
+    car|ball|bus|truck|door|branch @adverb? hit me, never @assault
   `,
 };
 

@@ -2,7 +2,7 @@ import type { Lexicon } from "@/types/lexicon";
 
 import { clauses, frames } from "./clauses";
 import { clustering } from "./clustering";
-import { events, questions, thoughts } from "./evidence";
+import { events, hunches, questions, thoughts } from "./evidence";
 import { feelings, feelingWords } from "./feelings";
 import { grammarWords } from "./grammarWords";
 import { harmWords, hints } from "./hints";
@@ -39,6 +39,7 @@ export const lexicon: Lexicon = {
   frames,
   thoughts,
   events,
+  hunches,
   questions,
   feelings,
   negation: {

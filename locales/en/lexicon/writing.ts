@@ -19,12 +19,14 @@ const REAL_WORDS = ["ill", "hell", "shell", "well", "shed", "wed", "were"];
 const SUBJECTS = "i you he she it we they that there";
 
 export const writing: Writing = {
-  abbreviations: "mr, mrs, ms, dr, prof, st, vs, e.g, i.e, approx, appt, dept",
+  abbreviations:
+    "mr, mrs, ms, dr, prof, st, vs, e.g, i.e, a.m, p.m, approx, appt, dept",
   fillers: `
     um|umm|ummm|uh|uhh|uhm|erm|hmm|hmmm, ^ er $
     ^ you know $, ^ i mean $, ^ like $
     <um|uh|umm|erm like|you_know|i_mean >i|he|she|they|we|it|my
-    <and|so|but|was|is|am|just you know >i|he|she|they|we|it|my|um|uh|like|really|so
+    <was|am like >um|uh|you_know|really|so|super|totally
+    <and|so|but|was|is|am|just|like you know >i|he|she|they|we|it|my|um|uh|like|really|so
   `,
   spellings: {
     ...Object.fromEntries([
