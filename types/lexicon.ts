@@ -168,7 +168,7 @@ export interface Lexicon {
   events: WeightedPatterns;
   /**
    * Too little evidence to count, such as the plain present tense, except in a short
-   * reflection where an event and no thought was found. There it is worth over a point.
+   * reflection where an event and no thought was found. There it outweighs a faint event.
    */
   hunches?: Patterns;
   /** Asks without a question mark: "what if", "^ why". Worth 3 points, like the mark. */

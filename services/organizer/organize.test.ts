@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MAX_TEXT_LENGTH } from "@/constants/limits";
 import { lexicon } from "@/locales/en/lexicon";

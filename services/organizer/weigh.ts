@@ -16,8 +16,8 @@ export interface WeighedClause {
 
 const FRAME_POINTS = 6;
 const QUESTION_POINTS = 3;
-// Enough to part a clause from its neighbour, not enough to outweigh a faint event.
-const HUNCH_POINTS = 1.2;
+// Enough to outweigh a faint sign of an event, and not a likely one.
+const HUNCH_POINTS = 2.2;
 const MAX_CLAUSES_FOR_HUNCH = 4;
 // With no evidence either way, words stay in the situation.
 const STARTING_POINTS = -0.25;
@@ -124,10 +124,14 @@ function findHunch(
 ): WeighedClause | undefined {
   const isLacking =
     weighed.length <= MAX_CLAUSES_FOR_HUNCH &&
-    weighed.every(({ isThought }) => !isThought) &&
-    weighed.some(({ points }) => points < STARTING_POINTS);
+    weighed.every(({ isThought }) => !isThought);
   if (!isLacking) return undefined;
+  // The most event-like clause is never a candidate.
+  const lowest = Math.min(...weighed.map(({ points }) => points));
   return weighed
+    .filter(
+      ({ clause, points }) => points > lowest && clause.link !== "dependent",
+    )
     .filter(({ clause }) => grammar.matchHunches(tokens, clause).length > 0)
     .sort((a, b) => b.points - a.points)[0];
 }

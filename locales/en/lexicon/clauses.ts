@@ -10,7 +10,8 @@ export const clauses: ClausePatterns = {
     <!@preposition people|things|you @adverb? @pluralFinite, so|too many|much @word? @finite|@pluralFinite
     <!@preposition @determiner @word? @word @adverb? @auxiliary
     <!@preposition @determiner @word? @person @adverb? @finite|@pluralFinite|@doing
-    <!@preposition my|our|the @word @adverb? @finite, <!@preposition a|an @word @finite me
+    <!@preposition my|our|the @word @adverb? @finite, <!@preposition my|our @word @word @past >@determiner|@object
+    <!@preposition a|an @word @finite me
     <!@preposition my @word? @person and i
     all|none|one of? my|them|this|it @word? @word? @auxiliary, of course
     all|everything|whatever|nothing i|we @adverb? do|try|touch|say|want ~1 @finite
@@ -20,7 +21,7 @@ export const clauses: ClausePatterns = {
     what|who|where|when am|do|did|will|should|can|would|is|does|have not? @anySubject
     am|should|will|can|do|does|is|are|would not? @subject >!@finite
     many|most|some|other|all people @finite|@pluralFinite
-    whatever >i, maybe|perhaps|if_only >@anySubject|@determiner
+    here we go, anything less, whatever >i, maybe|perhaps|if_only >@anySubject|@determiner
     but|however, <!a when|while|after|before|since >@subject|my|the|someone
     // A feeling tacked on to an event.
     and|then|so now? @adverb? felt|feel|feeling|thought|kept_thinking|started_thinking
@@ -49,7 +50,7 @@ export const clauses: ClausePatterns = {
     <@determiner thing|things|one|person|people|reason|moment >@subject
     why|how|what|who|where|when @auxiliary not?
     <!@anySubject|to|not am|should|will|can|do|does|did|is|are|would|could|was|have not? >@anySubject
-    my @word? @person and, all|none|one|some|most of, many|most|some|other|all >people|things, ^ all, of course, no matter how|what ~1, nothing|anything but
+    my @word? @person and, all|none|one|some|most of, many|most|some|other|all >people|things, ^ all, here we, of course, no matter how|what ~1, nothing|anything but
     ^ yesterday|today|tonight|this_morning|last_night|last_week|recently|lately|earlier|later
     ^ honestly|clearly|obviously|apparently|surely|probably|well|okay|ok|oh|ugh
   `,
@@ -77,7 +78,9 @@ export const frames: FramePatterns = {
     all i could|can think was|is that?
   `,
   speechOpeners: `
-    he|she|they|@person|someone|everyone|people|i|we @adverb? has|have|had|is|would|keep|keeps|kept? said|says|say|saying|telling|ask|complain|swears|swore|insists|insisted|told|tells|asked|asks|yelled|shouted|screamed|texted|replied|wrote|announced|explained|mentioned|complained|claims|claimed|admitted >!nothing|too|the_wrong|something|no|yes|hi|hello|goodbye|a|me_to|for|at|about
+    i|we @adverb? have|had? said|told|asked|texted|replied|explained|mentioned >!nothing|too|the_wrong|something|no|yes|hi|hello|a|for|about
+    being told|asked, @word saying that
+    <!@questionWord|whatever|everything|anything he|she|they|@person|someone|everyone|people @adverb? has|have|had|is|would|keep|keeps|kept? said|says|say|saying|telling|ask|complain|swears|swore|insists|insisted|told|tells|asked|asks|yelled|shouted|screamed|texted|replied|wrote|announced|explained|mentioned|complained|claims|claimed|admitted >!nothing|too|the_wrong|something|no|yes|hi|hello|goodbye|a|me_to|for|at|about
     he|she|they|@person|someone @be? @adverb? called|calls|calling me >!back
     i was|got|have_been told, i read|heard that
   `,

@@ -37,11 +37,14 @@ export const thoughts: WeightedPatterns = {
     <i|we @adverb? do not @adverb? want|know
     <he|she|they only|just want|wants|care|cares, need|needs to, have to be|do_everything
     do|does not @adverb? matter|count|pay_off|work_for_me|make_sense|help|get_better
-    <he|she|they|people @adverb? @wronging me, i wasted|lack, give|gives|given|gave up on me
+    <he|she|they|people @adverb? @wronging me, i wasted|lack, has|have? give|gives|given|gave up on me
     i @adverb? have? disappointed|annoyed|offended|bored|upset|embarrassed @object|everyone|everybody
     i @adverb? never get|have|do|make|say|learn, make|makes|making ~1 worse, mean|means|meant nothing
-    i keep making|messing|screwing|failing|ruining|doing_this, lost|losing control|it|my_mind, has to be
-    always|never >@minding|@calamity|goes|works|pick|say|do|get|see|make|have_to
+    i keep making|messing|screwing|failing|ruining|doing_this, have? lost|losing control|it|my_mind, has to be
+    always|never >@minding|@calamity|@doing|pick|do|does|make|makes|has|have_to
+    too|so >@graded|easily|badly|little, on my own, something to upset|annoy|offend|hurt, let myself
+    he|she|they @adverb? want|wants|wanted to get_rid|leave|hurt|break_up|fire|replace|avoid, want|wants me gone|out
+   
     there is no|nothing|something, means, anymore
     @be not? a|an @degree? @word person|human|option, not an option, get|getting ~1 nowhere
     never listens|listen|helps|understands, all i|we @adverb? do
@@ -73,16 +76,20 @@ export const events: WeightedPatterns = {
     will @adverb? be? arrive|arriving|visit|visiting|start|begin|open|close|meet|held|away|moving|coming|at
   `,
   faint: `
-    ^ when, freak out, in|has|have @verdict @word, @past, was|were|had|did, could not, @number, tomorrow, usually|often|sometimes|a_lot
+    ^ when, freak out, made|told a joke, do not know anyone|anybody, was|were supposed to
+    ^ the|a|an @word, in|has|have @verdict @word, @past, was|were|had|did, could not, @number, tomorrow, usually|often|sometimes|a_lot
     @be @adverb? @activity|at|in|on|married|pregnant|@past, can not find|sleep|remember
-    ${AFTER_SUBJECT} @doing >!*ing|worse|better|everything|nothing, always|never @doing|@past >!worse|the_worst|the_wrong|it_wrong|everything|anything, <@person has|have
+    <@subject|@person|someone @doing >!*ing|worse|better|everything|nothing, always|never @routine|@past, <@person has|have
     a|an|the @verdict @word, ^ my @word? @person, at work|school|home|the, meeting|interview|party|exam|test|email|appointment
   `,
 };
 
 export const hunches = `
-  @be|do|does|have|has|can|could|would, @minding, ^ @anySubject >!@past|was|were|had|wanted
-  ^ so|such|just|what|how|no|not|another|typical|too
+  @be >!a|an|at|in|on|@number|@activity|@past|married|pregnant|going_to, do|does not
+  have|has >!a|an|@number|@participle|not|to, can|could|would, @minding, @ongoing me|myself
+  ^ @anySubject >!@past|@doing|@auxiliary|@adverb|wanted, ^ he|she|they|it|this|that @be|has|have >!@participle|not
+  ^ @anySubject @adverb >!@past|@routine|@auxiliary|wanted, ^ @indefinite, keep|keeps @ongoing
+  ^ so|such|just|what|how|no|not|another|typical|too|here, so|too @graded|easily, something|anything|everything
 `;
 
 export const questions = `

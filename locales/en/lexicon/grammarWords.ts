@@ -63,6 +63,7 @@ export const grammarWords: Classes = {
     sent|spent|bought|brought|caught|fell|heard|kept|paid|sat|slept|spoke|stood|threw|woke|wrote|won
     ate|drank|drove|began|became|chose|fought|held|hid|hung|stole|swore|wore|blew|flew|froze|grew
     knew|lent|rang|rode|shook|sold|taught|tore|built|burnt|bit|led|understood|dreamt
+    rewrote|overslept|overheard|withdrew|forgave|misunderstood|struck|stuck|slid|spilt|swam|sang|sank|drew|fed
   `,
   participle: `
     @past, been|gone|gotten|seen|taken|given|forgotten|done|written|spoken|eaten|driven|fallen
@@ -94,7 +95,7 @@ export const grammarWords: Classes = {
     gives|asks|hurts|scares|bothers|refuses|ignores|tries|talks|yells|blames|helps|deserves
   `,
   pluralFinite: `
-    think|hate|care|like|love|want|need|know|see|look|treat|judge|laugh|leave|say|get|make|keep|suck
+    think|hate|care|like|love|want|need|know|see|look|treat|judge|laugh|leave|say|get|make|keep|suck|use|find
   `,
   // An -ing word that tells of something going on.
   ongoing: `
@@ -102,6 +103,10 @@ export const grammarWords: Classes = {
     -frustrating|exhausting|overwhelming|depressing|humiliating|insulting|irritating|disappointing
     -falling|losing|failing|wasting|ruining|letting|bothering|overreacting|drowning|dying|messing
     -ignoring|avoiding|judging|lying|cheating|using|laughing|mocking|hiding|pretending|undeserving|uncaring
+  `,
+  routine: `
+    take|takes|bring|brings|walk|walks|drive|drives|eat|eats|drink|drinks|sleep|sleeps|wake|wakes|go|goes_to
+    visit|visits|cook|cooks|meet|meets|sit|sits|start|starts|arrive|arrives|watch|watches|play|plays|buy|buys
   `,
   activity: `
     sitting|standing|waiting|working|studying|driving|walking|visiting|moving|starting|preparing|planning

@@ -28,7 +28,8 @@ export const BLAME = `
   i @adverb? have? let ~ down, i brought this on myself, if only i, i have? failed him|her|them|everyone|as|myself|my_@person|at_life|to_protect
 `;
 
-export const SHOULD = "should|ought, supposed to, i must >!have|be";
+export const SHOULD =
+  "should|ought, @be not? @anySubject? supposed to, i must >!have|be";
 
 export const LABEL = `
   @be @adverb? being? @degree? @degree? a|an|the? @degree? complete|total|big|huge|absolute? @harsh|@insult

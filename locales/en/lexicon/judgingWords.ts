@@ -55,7 +55,7 @@ export const judgingWords: Classes = {
   `,
   scheming: `
     ignoring|avoiding|judging|lying|cheating|using|laughing|mocking|hiding|plotting|punishing
-    manipulating|disrespecting|pretending|talking_about|making_fun|trying_to|seeing_someone|having_an_affair|testing|playing|rejecting|gossiping|out_to_get|against|taking_advantage
+    manipulating|disrespecting|pretending|talking_about|making_fun|trying_to|seeing_someone|having_an_affair|faking|rejecting|gossiping|out_to_get|against|taking_advantage
   `,
   // Verbs that interpret what someone did, where an onlooker would only describe it.
   wronging: `
@@ -68,7 +68,7 @@ export const judgingWords: Classes = {
     falling|losing|failing|wasting|ruining|letting|bothering|annoying|boring|disappointing|overreacting
     drowning|dying|burdening|hurting|messing|screwing|slipping|spiraling|spiralling|missing_out|running_out
     going_crazy|going_insane|going_mad|going_nowhere|getting_worse|getting_old|getting_fat|holding_@object_back
-    going_downhill|going_wrong|throwing_my_life_away|turning_into|becoming|ripping_me_off|making_things_worse
+    going_badly|kidding_myself|fooling_myself|going_downhill|going_wrong|throwing_my_life_away|turning_into|becoming|ripping_me_off|making_things_worse
   `,
   quality: `
     talent|talents|skill|skills|willpower|control|discipline|future|purpose|value|worth|life|friends
