@@ -97,7 +97,14 @@ const PHRASES: Record<string, string> = {
   recurring:
     "I always mess everything up|I mess everything up always|I am not good enough|Nobody likes me|I will never get better|I am a burden|Everything is my fault|I can't cope|I always let people down",
   thought:
-    "{person} thinks I am {label} because of the {thing}|I will never {verb} the {thing} without {person}|I am too {label} to {verb} the {thing}|I should {verb} the {thing} before {person} notices how {label} I am|What if {person} finds me {label} {place} and tells {person}|If I can't {verb} the {thing} then {person} will call me {label} and the {thing} will fall through|The {thing} proves I am {label} and {label}",
+    "{person} {belief} I am {label} {when}|I will never {verb} the {thing} and {person} will {reaction} me|I am too {label} to {verb} the {thing} {when}|I should {verb} the {thing} or {person} will {reaction} me|What if {person} {belief} I am {label} and {label}|If I can't {verb} the {thing} {when} then {person} will {reaction} me and the {thing} will be {outcome}|The {thing} is {outcome} and I am {label}|{person} will {reaction} me {when}|My {thing} will be {outcome} {when}",
+  belief:
+    "thinks|knows|suspects|assumes|says|has decided|can tell|has noticed|believes|reckons",
+  reaction:
+    "leave|blame|ignore|judge|replace|pity|resent|mock|avoid|doubt|punish|forget|drop|shame|overlook|distrust",
+  outcome:
+    "ruined|pointless|hopeless|a disaster|a joke|over|wasted|doomed|humiliating|unbearable|a shambles|worthless|rejected|chaos",
+  when: "tomorrow|tonight|by spring|at Christmas|in public|under pressure|online|in class|at home|around strangers|on Sunday|in August|at forty|without warning|once more|for years",
   fact: "{person} {act} the {thing}|I did {verb} the {thing} last year|{person} thanked me {place}|Nobody has called me {label}|I had two days to {verb} the {thing}",
   balanced:
     "The {thing} was hard, and I can still {verb} it|{person} may be stressed, and one remark does not make me {label}|I can ask {person} for help with the {thing}",

@@ -30,7 +30,7 @@ function parseFrame<Content>(
 }
 
 // Decrypts and validates a whole backup.
-async function readBackup(
+export async function readBackup(
   file: Uint8Array,
   code: string,
   onProgress: OnProgress,

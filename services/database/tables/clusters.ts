@@ -43,7 +43,7 @@ export async function loadCandidates(
 ): Promise<ClusterIndex> {
   const { id, language, isNegative, normalized } = clustersTable;
   const { signature, clusterId } = signaturesTable;
-  const wanted = thoughts.flatMap((thought) => thought.signatures);
+  const wanted = [...new Set(thoughts.flatMap(({ signatures }) => signatures))];
   const shared = sql<string>`json_group_array(${signature})`;
   const rows = await orm
     .select({ id, language, isNegative, normalized, shared })
@@ -53,8 +53,12 @@ export async function loadCandidates(
     .groupBy(id);
   const index: ClusterIndex = new Map();
   for (const row of rows) {
-    const cluster = { ...row, tokens: row.normalized.split(" ") };
-    addCluster(index, cluster, JSON.parse(row.shared));
+    addCluster(index, row.id, {
+      language: row.language,
+      isNegative: row.isNegative,
+      tokens: row.normalized.split(" "),
+      signatures: JSON.parse(row.shared),
+    });
   }
   return index;
 }
@@ -121,7 +125,7 @@ export async function joinClusters(
       isHidden: false,
     });
     signatures.push(signatureRows(id, thought));
-    addCluster(index, { ...thought, id }, thought.signatures);
+    addCluster(index, id, thought);
     return { ...row, normalized, clusterId: id };
   });
 
