@@ -53,8 +53,9 @@ export const thoughts: WeightedPatterns = {
     ^ other people|@person
   `,
   faint: `
-    ^ if, seem|seems, i have no|nothing|nobody, always|never, enough, would, at all, <he|she|they @adverb? @minding
-    everything|nothing|everyone|everybody|anyone|nobody|no_one, my life, fail|failing|losing|ruin*
+    ^ if, i have no|nothing|nobody, always|never >!@past|@participle, enough, at all
+    <he|she|they @adverb? want|wants|expect|expects|know|knows|prefer|prefers|enjoy|enjoys|assume|assumes
+    everything|everyone|everybody|nobody|no_one, fail|failing|losing|ruin*
   `,
 };
 
@@ -86,10 +87,10 @@ export const events: WeightedPatterns = {
 
 export const hunches = `
   @be >!a|an|at|in|on|@number|@activity|@past|married|pregnant|going_to, do|does not
-  have|has >!a|an|@number|@participle|not|to, can|could|would, @minding, @ongoing me|myself
+  have|has >!a|an|@number|@participle|not|to, can|could|would|seem|seems, @minding, @ongoing me|myself
   ^ @anySubject >!@past|@doing|@auxiliary|@adverb|wanted, ^ he|she|they|it|this|that @be|has|have >!@participle|not
   ^ @anySubject @adverb >!@past|@routine|@auxiliary|wanted, ^ @indefinite, keep|keeps @ongoing
-  ^ so|such|just|what|how|no|not|another|typical|too|here, so|too @graded|easily, something|anything|everything
+  ^ so|such|just|what|how|no|not|another|typical|too|here, so|too @graded|easily, something|anything|everything|nothing|anyone, my life
 `;
 
 export const questions = `
