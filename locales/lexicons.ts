@@ -6,6 +6,12 @@ type Loader = () => Promise<{ lexicon: Lexicon }>;
 // One line per language. Each is evaluated when first needed, so start-up pays for none.
 const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
   en: () => import("./en/lexicon"),
+  cs: () => import("./cs/lexicon"),
+  de: () => import("./de/lexicon"),
+  pl: () => import("./pl/lexicon"),
+  es: () => import("./es/lexicon"),
+  pt: () => import("./pt/lexicon"),
+  it: () => import("./it/lexicon"),
 };
 
 // Loads what the organizer knows about a language.

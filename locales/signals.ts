@@ -1,2 +1,8 @@
 // One line per language. The crisis check and language detection read all of them.
 export { signals as en } from "./en/signals";
+export { signals as pl } from "./pl/signals";
+export { signals as de } from "./de/signals";
+export { signals as es } from "./es/signals";
+export { signals as pt } from "./pt/signals";
+export { signals as it } from "./it/signals";
+export { signals as cs } from "./cs/signals";
