@@ -6,6 +6,9 @@ type Loader = () => Promise<{ lexicon: Lexicon }>;
 // One line per language. Each is evaluated when first needed, so start-up pays for none.
 const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
   en: () => import("./en/lexicon"),
+  sv: () => import("./sv/lexicon"),
+  fr: () => import("./fr/lexicon"),
+  nl: () => import("./nl/lexicon"),
   cs: () => import("./cs/lexicon"),
   de: () => import("./de/lexicon"),
   pl: () => import("./pl/lexicon"),

@@ -6,3 +6,6 @@ export { signals as es } from "./es/signals";
 export { signals as pt } from "./pt/signals";
 export { signals as it } from "./it/signals";
 export { signals as cs } from "./cs/signals";
+export { signals as nl } from "./nl/signals";
+export { signals as fr } from "./fr/signals";
+export { signals as sv } from "./sv/signals";
