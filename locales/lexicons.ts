@@ -6,6 +6,8 @@ type Loader = () => Promise<{ lexicon: Lexicon }>;
 // One line per language. Each is evaluated when first needed, so start-up pays for none.
 const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
   en: () => import("./en/lexicon"),
+  ko: () => import("./ko/lexicon"),
+  ja: () => import("./ja/lexicon"),
   sv: () => import("./sv/lexicon"),
   fr: () => import("./fr/lexicon"),
   nl: () => import("./nl/lexicon"),

@@ -9,3 +9,5 @@ export { signals as cs } from "./cs/signals";
 export { signals as nl } from "./nl/signals";
 export { signals as fr } from "./fr/signals";
 export { signals as sv } from "./sv/signals";
+export { signals as ja } from "./ja/signals";
+export { signals as ko } from "./ko/signals";

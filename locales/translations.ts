@@ -12,4 +12,6 @@ export const TRANSLATIONS: Partial<
   Record<Language, () => Promise<Translation>>
 > = {
   en: async () => english,
+  ko: () => import("./ko/strings"),
+  ja: () => import("./ja/strings"),
 };
