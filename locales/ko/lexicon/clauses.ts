@@ -36,6 +36,8 @@ export const clauses: ClausePatterns = {
   joiners: "@conjunction",
   keepTogether: `
     대해서|위해서|통해서|의해서|혼자서|어째서|어떻게해서, 아무리 ~6 도
+    // A word's first syllable is no ending: "생일을 까먹었어", "사람들이 다른".
+    # 다|까|어|아|요|야|네|음|지|고|서, 까먹|다들|다른|다시|다음|다이어트|야근|요즘
   `,
 };
 
