@@ -11,6 +11,7 @@ module.exports = {
       displayName: "node",
       testMatch: ["**/*.test.ts"],
       testEnvironment: "node",
+      transformIgnorePatterns: ["/node_modules/(?!expo/virtual)"],
     },
     {
       ...shared,

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { CoveredContext } from "@/components/Dialog";
 import { Fill } from "@/components/Layout";
+import { CoveredContext } from "@/hooks/useIsCovered";
 import { useUpkeep } from "@/hooks/useUpkeep";
 import { useLock } from "@/hooks/welcome/useLock";
 import { later, loadLaterScreens } from "./later";

@@ -6,6 +6,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { useColors, useScheme } from "@/hooks/useTheme";
 import type { RootRoutes } from "@/types/routes";
 import { later } from "./later";
+import { PLATFORM_NAVIGATION } from "./navigationOptions";
 import TabNavigator from "./TabNavigator";
 import OnboardingScreen from "./welcome/OnboardingScreen";
 
@@ -42,7 +43,7 @@ export default function RootNavigator(): ReactElement {
     },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} {...PLATFORM_NAVIGATION}>
       <Root.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ navigation, children }) => (

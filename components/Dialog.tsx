@@ -1,14 +1,12 @@
-import { createContext, use, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, MAX_PAGE_WIDTH } from "@/constants/theme";
+import { useIsCovered } from "@/hooks/useIsCovered";
 import { themed } from "@/hooks/useTheme";
 import AppText from "./AppText";
 import Button from "./Button";
-
-/** True below the lock screen, which a dialog would otherwise float above. */
-export const CoveredContext = createContext(false);
 
 export interface DialogProps {
   isOpen: boolean;
@@ -29,7 +27,8 @@ export default function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const clearOfHomeBar = { paddingBottom: useSafeAreaInsets().bottom + GUTTER };
-  const isCovered = use(CoveredContext);
+  // A dialog would float above the lock screen.
+  const isCovered = useIsCovered();
   if (!isOpen || isCovered) return null;
   return (
     <Modal

@@ -30,7 +30,7 @@ export default function Message({
         </AppText>
       )}
       {body && (
-        <AppText color="muted" isCentered>
+        <AppText color="muted" isCentered style={styles.body}>
           {body}
         </AppText>
       )}
@@ -47,6 +47,7 @@ const useStyles = themed((colors) =>
       gap: 12,
       paddingVertical: 8,
     },
+    body: { marginBottom: 8 },
     disc: {
       alignSelf: "center",
       padding: 18,

@@ -23,7 +23,7 @@ export default function Row({
   ...props
 }: RowProps): ReactElement {
   return (
-    <Touchable {...props} style={styles.row}>
+    <Touchable {...props} style={styles.row} isLegibleWhenDisabled>
       {icon && <Icon name={icon} color={color ?? "muted"} />}
       <Fill>
         <AppText color={color}>{label}</AppText>

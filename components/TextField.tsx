@@ -60,6 +60,7 @@ const useStyles = themed((colors) =>
       borderColor: colors.border,
       borderRadius: CONTROL_RADIUS,
       color: colors.text,
+      outlineColor: colors.accent,
       backgroundColor: colors.field,
     },
     multiline: { textAlignVertical: "top" },

@@ -16,6 +16,8 @@ export interface TouchableProps extends Omit<
 > {
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
+  /** For a control whose own text says why it is disabled. */
+  isLegibleWhenDisabled?: boolean;
   children?: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export interface TouchableProps extends Omit<
 export default function Touchable({
   onPress,
   style,
+  isLegibleWhenDisabled,
   ...props
 }: TouchableProps): ReactElement {
   const { isBusy, press } = useSinglePress(onPress);
@@ -45,7 +48,8 @@ export default function Touchable({
       style={({ pressed }) => [
         styles.target,
         style,
-        (pressed || isBusy || props.disabled) && styles.dimmed,
+        (pressed || isBusy || (props.disabled && !isLegibleWhenDisabled)) &&
+          styles.dimmed,
       ]}
     />
   );

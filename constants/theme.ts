@@ -10,12 +10,12 @@ const light = {
   text: "#111111",
   muted: "#666666",
   accent: "#0051D5",
-  accentSoft: "#E8F0FD",
+  accentSoft: "#E0EBFC",
   onAccent: "#FFFFFF",
   danger: "#C4231A",
   dangerSoft: "#FDEDEC",
   warm: "#8A4A00",
-  warmSoft: "#FFF3E0",
+  warmSoft: "#FDEBCF",
   backdrop: "rgba(0, 0, 0, 0.6)",
 };
 
@@ -32,7 +32,7 @@ const dark: Colors = {
   text: "#ECECEC",
   muted: "#A8A8AD",
   accent: "#85B3FF",
-  accentSoft: "#182842",
+  accentSoft: "#1B2E4E",
   onAccent: "#08172F",
   danger: "#FF958C",
   dangerSoft: "#3A1B19",

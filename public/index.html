@@ -16,6 +16,12 @@
       #root {
         height: 100%;
       }
+      html {
+        background: Canvas;
+      }
+      h1:focus {
+        outline: none;
+      }
       body {
         margin: 0;
         overflow: hidden;

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import CardList from "@/components/CardList";
+import CrisisLink from "@/components/CrisisLink";
 import Frame from "@/components/Frame";
 import Header from "@/components/Header";
 import IconButton from "@/components/IconButton";
@@ -27,7 +28,6 @@ export default function JournalScreen(): ReactElement {
     setSearch,
     startEntry,
     openEntry,
-    openCrisisHelp,
   } = useJournal();
   const hasList = !isEmpty && (list.items !== undefined || list.hasFailed);
 
@@ -51,12 +51,9 @@ export default function JournalScreen(): ReactElement {
         title={t("journal.title")}
         subtitle={counter}
         actions={
-          <IconButton
-            icon="support"
-            color="muted"
-            label={t("crisis.title")}
-            onPress={openCrisisHelp}
-          />
+          <View style={styles.help}>
+            <CrisisLink />
+          </View>
         }
       />
       {hasList && <SearchField search={search} onChange={setSearch} />}
@@ -87,6 +84,7 @@ export default function JournalScreen(): ReactElement {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
+    help: { maxWidth: "45%", paddingHorizontal: 12 },
     add: {
       position: "absolute",
       zIndex: 1,

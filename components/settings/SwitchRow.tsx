@@ -7,11 +7,12 @@ export default function SwitchRow({
   isOn,
   ...row
 }: RowProps & { isOn: boolean }): ReactElement {
+  const offColor = row.disabled ? "track" : "border";
   return (
     <Row {...row} role="switch" aria-checked={isOn}>
       <Icon
         name={isOn ? "toggle-on" : "toggle-off"}
-        color={isOn ? "accent" : "border"}
+        color={isOn ? "accent" : offColor}
         size={44}
       />
     </Row>

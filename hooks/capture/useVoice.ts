@@ -1,6 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
+import { useIsCovered } from "@/hooks/useIsCovered";
 import { useAppSelector, useAppStore } from "@/hooks/useStore";
 import { playHaptic } from "@/services/device/haptics";
 import { joinSpeech } from "@/services/speech/joinSpeech";
@@ -80,8 +81,13 @@ export function useVoice(onEnd: (reason: DictationEndReason) => void): Voice {
     await running?.ended;
   }, []);
 
-  // The microphone never stays open behind another screen.
+  // The microphone never stays open behind another screen, or behind the lock.
   useFocusEffect(useCallback(() => () => void stop(), [stop]));
+
+  const isCovered = useIsCovered();
+  useEffect(() => {
+    if (isCovered) void stop();
+  }, [isCovered, stop]);
 
   function start(): void {
     if (recording.current) return;

@@ -21,7 +21,6 @@ interface Journal {
   setSearch: (search: string) => void;
   startEntry: () => void;
   openEntry: (summary: EntrySummary) => Promise<void>;
-  openCrisisHelp: () => void;
 }
 
 export function useJournal(): Journal {
@@ -68,6 +67,5 @@ export function useJournal(): Journal {
     setSearch,
     startEntry,
     openEntry: (summary) => attempt(() => open(summary)),
-    openCrisisHelp: () => navigation.navigate("CrisisHelp"),
   };
 }

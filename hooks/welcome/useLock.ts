@@ -6,6 +6,8 @@ import { useAppSelector } from "@/hooks/useStore";
 export function useLock(): { isLocked: boolean; open: () => void } {
   const isEnabled = useAppSelector((state) => state.settings.isLockEnabled);
   const [isLocked, setIsLocked] = useState(isEnabled);
+  // Android leaves the app to ask for the passcode that turns the lock off.
+  if (isLocked && !isEnabled) setIsLocked(false);
 
   useEffect(() => {
     if (!isEnabled) return;

@@ -8,9 +8,6 @@ import { sendJson } from "@/relay/testing/modelServer";
 import { buildRequest, postMany } from "@/relay/testing/requests";
 import { requestStructure } from "./relayClient";
 
-// Babel reads EXPO_PUBLIC_ variables through this ES module.
-jest.mock("expo/virtual/env", () => ({ env: process.env }));
-
 const REQUEST = buildRequest({ subscriberId: "test:ann" });
 const USAGE = { used: 1, allowance: 60, resetsAt: expect.any(Number) };
 const REPLY = {

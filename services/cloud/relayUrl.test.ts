@@ -1,8 +1,5 @@
 import { parseRelayUrl } from "./relayUrl";
 
-// Babel reads EXPO_PUBLIC_ variables through this ES module.
-jest.mock("expo/virtual/env", () => ({ env: process.env }));
-
 test.each([
   ["https://relay.example", "https://relay.example"],
   ["https://relay.example/ai/", "https://relay.example/ai"],

@@ -9,7 +9,7 @@ import { appStateTable } from "../schema/appState";
 import { emptiedEntriesTable, entriesTable } from "../schema/entries";
 import { ensureAppState } from "./appState";
 import { readEntries } from "./readEntries";
-import { deleteAndScrub } from "./scrub";
+import { deleteAndScrub, markScrubDue } from "./scrub";
 import { tidyEntry } from "./tidy";
 import { removeEntry, writeEntries } from "./writeEntries";
 
@@ -19,6 +19,7 @@ interface Standing extends Pick<
   "status" | "countsAgainst" | "updatedAt"
 > {
   isPinned: boolean;
+  hasRawText: number;
 }
 
 export interface Completion {
@@ -34,7 +35,13 @@ async function readStanding(
   const { status, countsAgainst, updatedAt, isPinned } = entriesTable;
   const emptied = emptiedEntriesTable;
   return orm
-    .select({ status, countsAgainst, updatedAt, isPinned })
+    .select({
+      status,
+      countsAgainst,
+      updatedAt,
+      isPinned,
+      hasRawText: sql<number>`${entriesTable.rawText} <> ''`,
+    })
     .from(entriesTable)
     .where(eq(entriesTable.id, id))
     .unionAll(
@@ -44,6 +51,7 @@ async function readStanding(
           countsAgainst: emptied.countsAgainst,
           updatedAt: emptied.updatedAt,
           isPinned: emptied.isPinned,
+          hasRawText: sql<number>`0`,
         })
         .from(emptied)
         .where(eq(emptied.id, id)),
@@ -65,6 +73,10 @@ async function store(
   const { status, countsAgainst } =
     earlier?.status === "complete" ? earlier : entry;
   const next = tidyEntry({ ...entry, status, countsAgainst, updatedAt });
+  const isErased = earlier?.hasRawText
+    ? next.rawText === ""
+    : earlier && !hasContent(next);
+  if (isErased) await markScrubDue(orm);
   if (hasContent(next)) return writeEntries(orm, [{ entry: next, isPinned }]);
 
   await removeEntry(orm, entry.id);

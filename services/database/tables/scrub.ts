@@ -35,13 +35,19 @@ async function scrubUpTo(database: Database, maxBytes: number): Promise<void> {
     .catch(() => {});
 }
 
+// Notes that words have been taken out, for the next scrub.
+export async function markScrubDue(orm: Orm): Promise<void> {
+  await orm.delete(scrubDueTable);
+  await orm.insert(scrubDueTable).values({ isDue: true });
+}
+
 // Runs a deletion as one transaction, then scrubs, unless that would keep the person waiting.
 export async function deleteAndScrub<Result>(
   database: Database,
   deletion: (orm: Orm) => Promise<Result>,
 ): Promise<Result> {
   const result = await database.transact(async (orm) => {
-    await orm.insert(scrubDueTable).values({ isDue: true });
+    await markScrubDue(orm);
     return deletion(orm);
   });
   await scrubUpTo(database, QUICK_SCRUB_BYTES);
