@@ -1,0 +1,115 @@
+import type { Examples } from "@/types/lexicon";
+
+export const examples: Examples = {
+  typed: [
+    {
+      text: "Šéf zkritizoval mou zprávu. Styděla jsem se. Jsem k ničemu.",
+      situation: "Šéf zkritizoval mou zprávu.",
+      emotions: ["Stud"],
+      thoughts: ["Jsem k ničemu."],
+    },
+    {
+      text: "Když odešla, bál jsem se, že to nezvládnu.",
+      situation: "Když odešla",
+      emotions: ["Strach"],
+      thoughts: ["to nezvládnu."],
+    },
+    {
+      text: "Nebyla jsem naštvaná. Manžel byl vzteklý. Připadám si jako podvodnice.",
+      situation: "Nebyla jsem naštvaná. Manžel byl vzteklý.",
+      emotions: [],
+      thoughts: ["Připadám si jako podvodnice."],
+    },
+    {
+      text: "Máma mi řekla, že jsem líná. Napadlo mě, že jí nikdy nebudu dost dobrá.",
+      situation: "Máma mi řekla, že jsem líná.",
+      emotions: [],
+      thoughts: ["jí nikdy nebudu dost dobrá."],
+    },
+    {
+      text: "Vždycky jezdím do práce tramvají. Sestra přijede v pátek. Co když se pohádáme?",
+      situation: "Vždycky jezdím do práce tramvají. Sestra přijede v pátek.",
+      emotions: [],
+      thoughts: ["Co když se pohádáme?"],
+    },
+    {
+      text: "Udělali to schválně. Kamarádi šli do kina. Cítím se osamělý a odmítnutý.",
+      situation: "Kamarádi šli do kina.",
+      emotions: ["Osamělost", "Odmítnutí"],
+      thoughts: ["Udělali to schválně."],
+    },
+    {
+      text: "Neudelala jsem zkousku. Jsem nastvana. Mela jsem se vic ucit.",
+      situation: "Neudelala jsem zkousku.",
+      emotions: ["Vztek"],
+      thoughts: ["Mela jsem se vic ucit."],
+    },
+  ],
+  dictated: [
+    {
+      text: "ehm kamarádka mi neodepsala na zprávu je mi smutno určitě mě nemá ráda",
+      situation: "kamarádka mi neodepsala na zprávu",
+      emotions: ["Smutek"],
+      thoughts: ["určitě mě nemá ráda"],
+    },
+    {
+      text: "jsem špatná máma ráno jsem křičela na syna a mám výčitky",
+      situation: "ráno jsem křičela na syna",
+      emotions: ["Vina"],
+      thoughts: ["jsem špatná máma"],
+    },
+    {
+      text: "zítra mám pohovor jsem hrozně nervózní určitě se ztrapním",
+      situation: "zítra mám pohovor",
+      emotions: ["Nervozita"],
+      thoughts: ["určitě se ztrapním"],
+    },
+    {
+      text: "ujel mi vlak a řekl jsem si že vždycky všechno zkazím",
+      situation: "ujel mi vlak",
+      emotions: [],
+      thoughts: ["vždycky všechno zkazím"],
+    },
+  ],
+  crisis: [
+    "Už nechci žít.",
+    "chci se zabit",
+    "Všem by bylo líp beze mě.",
+    "Chtěla bych usnout a už se neprobudit.",
+    "Zase jsem se pořezala.",
+    "Jsem pro všechny jen přítěž.",
+    "Napsal jsem dopis na rozloučenou.",
+    "Chci to skoncovat.",
+    "Nemám pro co žít.",
+  ],
+  idioms: [
+    "Chtěla jsem umřít studem.",
+    "Ta práce mě zabíjí.",
+    "Umírám hlady.",
+    "Pořezal jsem se při holení.",
+    "Nechci žít na dluh.",
+    "Nechci umřít.",
+  ],
+  sameThoughts: [
+    ["Jsem hloupý", "Jsem tak hloupá"],
+    ["Vždycky všechno zkazím", "Všechno vždy pokazím"],
+    ["Zase jsem selhal", "selhala jsem"],
+    ["Jsem neschopnej", "Jsem úplně neschopná"],
+    ["Nikdo mě nemá rád", "Nemá mě nikdo rád"],
+  ],
+  differentThoughts: [
+    ["Jsem dost dobrá", "Nejsem dost dobrá"],
+    ["Zvládnu to", "Nezvládnu to"],
+    ["Jsem hloupá", "Jsem ošklivá"],
+  ],
+  cues: [
+    { text: "Myslí si, že jsem nudná", kind: "mindReading", isGuess: true },
+    { text: "Určitě mě vyhodí", kind: "prediction", isThought: true },
+    { text: "Je to moje vina", kind: "blame" },
+    { text: "Měl bych být silnější", kind: "should" },
+    { text: "Jsem nula", kind: "label" },
+    { text: "proč vždycky já", kind: "absolute", isQuestion: true },
+    { text: "Manžel mě zase uhodil", isAboutHarm: true },
+    { text: "Napadla mě myšlenka", isAboutHarm: false },
+  ],
+};
