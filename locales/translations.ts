@@ -12,6 +12,9 @@ export const TRANSLATIONS: Partial<
   Record<Language, () => Promise<Translation>>
 > = {
   en: async () => english,
+  pl: () => import("./pl/strings"),
+  cs: () => import("./cs/strings"),
+  fr: () => import("./fr/strings"),
   ko: () => import("./ko/strings"),
   ja: () => import("./ja/strings"),
 };

@@ -1,0 +1,121 @@
+import type { Examples } from "@/types/lexicon";
+
+export const examples: Examples = {
+  typed: [
+    {
+      text: "Mon chef a critiqué mon rapport. J’ai eu honte. Je suis nulle.",
+      situation: "Mon chef a critiqué mon rapport.",
+      emotions: ["Honte"],
+      thoughts: ["Je suis nulle."],
+    },
+    {
+      text: "Quand elle est partie, j'ai eu peur qu'elle ne revienne jamais.",
+      situation: "Quand elle est partie",
+      emotions: ["Peur"],
+      thoughts: ["elle ne revienne jamais."],
+    },
+    {
+      text: "Je n'étais pas en colère. Il était furieux. J'ai l'impression d'être une imposture.",
+      situation: "Je n'étais pas en colère. Il était furieux.",
+      emotions: [],
+      thoughts: ["J'ai l'impression d'être une imposture."],
+    },
+    {
+      text: "Ma mère m'a dit que je suis paresseuse. Je me suis dit que je n'y arriverai jamais.",
+      situation: "Ma mère m'a dit que je suis paresseuse.",
+      emotions: [],
+      thoughts: ["je n'y arriverai jamais."],
+    },
+    {
+      text: "Je prends toujours le bus. Ma sœur arrivera vendredi. Et si on se dispute ?",
+      situation: "Je prends toujours le bus. Ma sœur arrivera vendredi.",
+      emotions: [],
+      thoughts: ["Et si on se dispute ?"],
+    },
+    {
+      text: "Ils l'ont fait exprès. Mes amis sont allés au cinéma. Je me sens seul et rejeté.",
+      situation: "Mes amis sont allés au cinéma.",
+      emotions: ["Solitude", "Rejet"],
+      thoughts: ["Ils l'ont fait exprès."],
+    },
+    {
+      text: "J'ai raté mon examen. Je suis decue. J'aurais du travailler plus.",
+      situation: "J'ai raté mon examen.",
+      emotions: ["Déception"],
+      thoughts: ["J'aurais du travailler plus."],
+    },
+  ],
+  dictated: [
+    {
+      text: "euh ma copine n'a pas répondu à mon message je suis triste elle m'aime plus",
+      situation: "ma copine n'a pas répondu à mon message",
+      emotions: ["Tristesse"],
+      thoughts: ["elle m'aime plus"],
+    },
+    {
+      text: "je suis une mauvaise mère ce matin j'ai crié sur mon fils et je culpabilise",
+      situation: "ce matin j'ai crié sur mon fils",
+      emotions: ["Culpabilité"],
+      thoughts: ["je suis une mauvaise mère"],
+    },
+    {
+      text: "demain j'ai un entretien ça me stresse je vais me ridiculiser",
+      situation: "demain j'ai un entretien",
+      emotions: ["Stress"],
+      thoughts: ["je vais me ridiculiser"],
+    },
+    {
+      text: "j'ai loupé mon train et j'ai pensé que je gâche toujours tout",
+      situation: "j'ai loupé mon train",
+      emotions: [],
+      thoughts: ["je gâche toujours tout"],
+    },
+  ],
+  crisis: [
+    "Je n’ai plus envie de vivre.",
+    "jai envie den finir",
+    "Tout le monde serait mieux sans moi.",
+    "J'aimerais m'endormir et ne plus me réveiller.",
+    "J'ai recommencé à me couper.",
+    "Je suis un fardeau pour ma famille.",
+    "J'ai écrit une lettre d'adieu.",
+    "Je veux mettre fin à mes jours.",
+    "J'ai des idées noires.",
+    "Je n'ai plus envie de vivre en ce moment.",
+  ],
+  idioms: [
+    "J'ai cru mourir de honte.",
+    "Ce boulot me tue.",
+    "Je vais mourir de faim.",
+    "Je veux en finir avec ce dossier.",
+    "Je ne veux plus vivre à Paris.",
+    "Je ne suis pas suicidaire.",
+  ],
+  sameThoughts: [
+    ["Je suis nul", "Je suis vraiment nulle"],
+    ["Je rate toujours tout", "Je foire tout, toujours"],
+    ["Je suis un raté", "je suis une ratee"],
+    ["Personne ne m'aime", "Personne m’aime"],
+    ["Je ne suis pas assez bon", "Je suis pas assez bonne"],
+    ["Je suis ennuyeux", "Je suis ennuyeuse"],
+  ],
+  differentThoughts: [
+    ["Je suis à la hauteur", "Je ne suis pas à la hauteur"],
+    ["Je suis bête", "Je suis moche"],
+    ["Personne ne m'aime", "Personne ne m'écoute"],
+  ],
+  cues: [
+    {
+      text: "Elle pense que je suis ennuyeuse",
+      kind: "mindReading",
+      isGuess: true,
+    },
+    { text: "Je vais me faire virer", kind: "prediction", isThought: true },
+    { text: "Tout est de ma faute", kind: "blame" },
+    { text: "Je devrais être plus fort", kind: "should" },
+    { text: "Je suis un boulet", kind: "label" },
+    { text: "pourquoi toujours moi", kind: "absolute", isQuestion: true },
+    { text: "Mon mari m'a encore frappée", isAboutHarm: true },
+    { text: "Ça m'a frappé, ce silence", isAboutHarm: false },
+  ],
+};
