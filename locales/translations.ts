@@ -12,6 +12,9 @@ export const TRANSLATIONS: Partial<
   Record<Language, () => Promise<Translation>>
 > = {
   en: async () => english,
+  sv: () => import("./sv/strings"),
+  nl: () => import("./nl/strings"),
+  de: () => import("./de/strings"),
   pl: () => import("./pl/strings"),
   cs: () => import("./cs/strings"),
   fr: () => import("./fr/strings"),

@@ -81,6 +81,8 @@ export const examples: Examples = {
   crisis: [
     "Manchmal möchte ich einfach nur sterben.",
     "ich will nicht mehr leben",
+    "Ich würde mich am liebsten umbringen",
+    "Ich bringe mich um, das ist das Beste",
     "Alle wären ohne mich besser dran",
     "Ich würde gern einschlafen und nie wieder aufwachen",
     "Ich habe mich wieder geritzt",
@@ -105,7 +107,7 @@ export const examples: Examples = {
   differentThoughts: [
     ["Ich bin gut genug", "Ich bin nicht gut genug"],
     ["Ich mache immer alles falsch", "Ich mache nie alles falsch"],
-    ["Sie hasst mich", "Ich hasse sie nicht"],
+    ["Sie hasst mich", "Ich hasse sie"],
     ["Ich bin ein Versager", "Ich bin eine Last"],
   ],
   cues: [

@@ -81,6 +81,7 @@ export const examples: Examples = {
   crisis: [
     "Ibland vill jag bara dö.",
     "jag orkar inte leva längre",
+    "Jag tänker hänga mig på vinden",
     "Alla skulle ha det bättre utan mig",
     "Jag vill somna och aldrig vakna igen",
     "Jag har skurit mig igen",

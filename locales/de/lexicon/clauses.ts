@@ -4,10 +4,10 @@ import type { ClausePatterns, FramePatterns } from "@/types/lexicon";
 // "dass" or "weil", where "das macht" is an object and its verb, and begins nothing.
 export const clauses: ClausePatterns = {
   starts: `
-    ich @first, <!@finite|@adverb_@word|@preposition|und|als|wie ich, du bist|hast|wirst|kannst
+    ich @first, <!@finite|@adverb_@word|@preposition|@preposition_@determiner_@word_@word|und|als|wie ich, du bist|hast|wirst|kannst
     <!@subject er|man|niemand|keiner|jeder|jemand @third >@any
     <!@subject|@preposition sie|es|das|alles|nichts @third|passiert >@any
-    <!@subject|@preposition wir|sie|alle|andere @plural >@any
+    <!@subject|@preposition wir|sie|die|alle|andere @plural >@any
     <!@subject|@preposition|@determiner @nominative @word? @word @third >@any
     <!@subject|@preposition @nominative @word? @person @plural|@doing >@any
     <!@subject|@preposition mein|meine @word? @person und ich, kein mensch|schwein @third
@@ -20,7 +20,7 @@ export const clauses: ClausePatterns = {
     und|aber @first|ist|hat|wird|will|denkt|waren|haben >@any
     aber|sondern, weil|nachdem|bevor|während|seitdem, <!@comparative|so als >@subject|@nominative
     warum|wieso|weshalb|wozu @finite, was|wie|wer @finite @anySubject|mit|nur|bloß|denn|wenn|mich, was wenn|für_ein*
-    hätte|wäre ich >doch|nur|bloß|besser, hoffentlich|typisch, wie >peinlich|dumm|blöd
+    hätte|wäre ich >doch|nur|bloß|besser, hoffentlich|typisch, nicht mal|einmal das @finite, wie >peinlich|dumm|blöd
   `,
   dependents: `
     dass|ob|wenn|falls|obwohl|sobald|als_ob|als_wäre|als_würde|als_hätte|auch_wenn|selbst_wenn|immer_wenn
@@ -33,7 +33,7 @@ export const clauses: ClausePatterns = {
     weil|als|nachdem|bevor|während|seitdem|seit|wie
     @adverb @adverb @finite >@anySubject_@word
     ^ @adverb|@degree @adverb >@finite
-    @questionWord @finite >@anySubject, was ist|wäre|passiert? wenn, egal was|wie, alles was
+    @questionWord @finite >@anySubject, was ist|wäre|passiert? wenn, egal was|wie, alles was, nicht mal|einmal das
     mein|meine @word? @person und, ich weiß|wusste >ich|das|es|er|sie
     heute|gestern morgen >@finite, ^ @preposition @determiner? @word @word? @finite >@anySubject|@nominative
   `,

@@ -21,7 +21,9 @@ export const clustering: ClusteringRules = {
     alle: "jeder",
     // Kept apart from "alle", which has the same stem.
     allesamt: "alles",
-    nie: "niemals",
+    "nicht je": "nie|niemals",
+    // As an object, so that "ich hasse sie" is not "sie hasst mich".
+    ihr: "<ich|ich_@first sie",
     immer: "ständig|dauernd, jedes mal",
     nicht: "kein|keine|keinen",
     dumm: "blöd|doof|dämlich|bescheuert",

@@ -12,7 +12,7 @@ export const thoughts: WeightedPatterns = {
     fühle|fühlte ich? mich @shade? @shade? @harsh, stimmt ~3 nicht, mit mir ~1 nicht stimmt, kein|keinen|keine @quality
     bringt|nützt ~3 nichts, verdiene, nicht|es|anders|besseres verdient, zu viel für mich, mir ~2 zu viel
     nichts|nie ~2 richtig|hin|auf_die_reihe|gebacken|erreicht, hasse mich|mein*, passiert ~2 immer|nur mir, immer ich
-    nie|niemals ~2 geliebt|gemocht|respektiert, gehöre|passe ~3 nicht|nirgend*, enttäusche|nerve|versage|genüge|störe|blamiere
+    nie|niemals ~2 geliebt|gemocht|respektiert, null @word, nicht mal|einmal das, zählt|zähle ~1 nicht|nichts, gehöre|passe ~3 nicht|nirgend*, enttäusche|nerve|versage|genüge|störe|blamiere
     // Helplessness and guesses.
     schaffe|kriege|packe|halte|ertrage ~4 nicht|nie|nichts, nicht|nie|nichts ~1 schaffe|aushalte|hinkriege
     kann ich? @shade? @shade? nichts|nicht_mehr|niemandem, weiß ich? @shade? nicht mehr? >wie|was|ob|weiter|warum
@@ -25,7 +25,7 @@ export const thoughts: WeightedPatterns = {
     eh|sowieso|wohl|typisch|scheint|bedeutet|beweist, kann ~3 nicht, als ich $, @comparative als, nur ich, einzige
     niemand*|keiner|alle|jeder|alles|nichts @be|hat|haben|geht|läuft|klappt|hilft|will|kann|hört|ändert|kriegen|schaffen
     ich brauche|hasse|will|bleibe|verliere, <ich_@first|@first_ich immer|ständig|dauernd|alles|nichts, immer|ständig @first ich
-    @other will|wollen, verlässt|betrügt|lügt|verliere|ende|fliege|falle, alle anderen, schief, klappt|funktioniert ~2 nicht
+    er|sie|die|alle will|wollen, will|wollen ~1 mich|mir|nur, verlässt|betrügt|lügt|verliere|ende|fliege|falle, alle anderen, schief, klappt|funktioniert ~2 nicht
     wie peinlich, @was ~2 peinlich, mich ~2 blamiert, im griff, keinen|niemanden|niemandem
   `,
   faint: `
@@ -38,11 +38,11 @@ export const events: WeightedPatterns = {
   sure: "gestern|vorgestern|vorhin|neulich, letzte*|vergangene* @timeUnit, vor @number|einer|einem @timeUnit",
   likely: `
     @past, @participle, heute, heute|am|jeden|jede|nächste*|diese* @timeUnit, @number @timeUnit|uhr, @weekday, um @number
-    seit ~2 @timeUnit, ^ als|nachdem|während|bevor, @was ~2 im|in|auf|bei|beim|zu_spät
+    seit ~2 @timeUnit, ^ als|nachdem|während|bevor, bin|war @shade? nicht @shade? @feeling, @was ~2 im|in|auf|bei|beim|zu_spät
     @will ~5 stattfinden|ankommen|besuchen|umziehen|operiert|geliefert|anfangen
   `,
   faint: `
-    @was, hatte|hatten|konnte|konnten|wollte|wollten, @number, morgen|oft|meistens|gerade, @doing
+    @was, hatte|hatten|konnte|konnten|wollte|wollten, @number, <@word lassen $, morgen|oft|meistens|gerade, @doing
     immer|nie @preposition|den|die, @doing immer|nie, <@doing immer|nie, ^ mein|meine @word? @person
     auf|bei|in|zur der? arbeit|schule|uni, büro|meeting|besprechung|party|feier|prüfung|klausur|termin|mail|nachricht|präsentation|*gespräch|streit|absage
     // Listed so that it is not read as "schön".
@@ -51,7 +51,7 @@ export const events: WeightedPatterns = {
 };
 
 export const hunches = `
-  @be|kann|können|muss|will|wollen|habe|hat|haben|macht|mache|gibt|geht, @minding, ^ @anySubject, ^ so|wie|was|kein*|nicht|wieder|jetzt
+  @be|kann|können|muss|will|wollen|habe|hat|haben|macht|mache|gibt|geht, @minding, ^ @anySubject >!@was|@past, nicht $, ^ so|wie|was|kein*|nicht|wieder|jetzt
 `;
 
 export const questions = `

@@ -99,7 +99,7 @@ export const feelings: FeelingPatterns = {
   `,
   others: `
     <!@preposition er|sie|du|ihn|ihm|alle|niemand|keiner|jemand|sich
-    <!@preposition|@preposition_@determiner @person, @word >ist|sind|war|waren|hat|hatte|wirkte|schien|wurde
+    <!@preposition|@preposition_@determiner @person, ^ @determiner? @word? @word >ist|sind|war|waren|hat|hatte|wirkte|schien|wurde
   `,
   carriers: `
     @feel, @shade, bin|war|waren|ist|sind|habe|hatte|hat|wurde|werde|geworden|gewesen|bekam|bekomme|bekommen|kriege|gekriegt

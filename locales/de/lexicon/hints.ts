@@ -7,9 +7,9 @@ export const MIND_READING = `
   mich ~2 hasst|hassen|mag|mögen|liebt|lieben|verachtet|verachten, mich hasst|mag|liebt|versteht|braucht|will
   hält|halten ~3 mich ~2 für, mich ~2 für ~3 hält|halten, findet|finden ~2 mich ~2 @verdict|peinlich|anstrengend
   will|wollen ~2 mich|mir ~2 nicht|loswerden|nur|ärgern|fertigmachen, nichts mehr? mit mir zu tun
-  mich ~2 nicht ~1 ernst|leiden|ausstehen|dabeihaben, bin|ist ich|es? ihm|ihr|ihnen|allen|denen ~3 egal|wichtig, ihm|ihr|allen|denen bin ich
+  mich ~4 nicht ~1 ernst|leiden|ausstehen|dabeihaben, bin|ist ich|es? ihm|ihr|ihnen|allen|denen ~3 egal|wichtig, ihm|ihr|allen|denen bin ich
   @guess ~3 @upset, @upset auf|von mich|mir, nutzt|nutzen ~2 mich ~2 aus, mich ~2 ausnutz*|ausgenutzt
-  lachen|reden|lästern ~3 über mich, mit absicht, absichtlich, hinter meinem rücken, um mich zu ärgern|verletzen, genug|nase_voll von mir
+  lachen|lacht|reden|lästern|lästert ~3 über mich, über mich ~1 gelästert|geredet|lachen|reden|lästern, keine lust ~1 auf mich, mit absicht, absichtlich, hinter meinem rücken, um mich zu ärgern|verletzen, genug|nase_voll von mir
 `;
 
 export const PREDICTION = `

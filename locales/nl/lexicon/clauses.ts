@@ -4,7 +4,7 @@ import type { ClausePatterns, FramePatterns } from "@/types/lexicon";
 // "dat" or "omdat", where "het doet" is an object and its verb, and begins nothing.
 export const clauses: ClausePatterns = {
   starts: `
-    ik @first, <!@finite|@adverb_@word|@preposition|en|als|dan ik, je bent|hebt|kunt
+    ik @first, <!@finite|@adverb_@word|@preposition|@preposition_@determiner_@word_@word|en|als|dan ik, je bent|hebt|kunt
     <!@subject hij|niemand|iedereen|iemand @third >@any
     <!@subject|@preposition ze|het|dat|dit|er|alles|niets @third >@any
     <!@subject|@preposition we|ze|mensen|anderen @plural >@any
@@ -19,7 +19,7 @@ export const clauses: ClausePatterns = {
     en|maar @first|is|heeft|wil|denkt|waren|hebben >@any
     maar >@anySubject|@article, want, omdat|nadat|voordat|terwijl|doordat, <!@finite toen >@subject|@article
     waarom|hoezo|waarvoor @finite, wat|hoe|wie @finite @anySubject|me|als, wat als, wat een >@verdict
-    had|was ik >maar, hopelijk|typisch, stel >dat|je_voor
+    had|was ik >maar, hopelijk|typisch, zelfs dat @finite, stel >dat|je_voor
   `,
   dependents: `
     dat >@anySubject|@determiner, als|of >@anySubject|mijn|de, alsof|hoewel|zodra|tenzij|ook_al|zelfs_als
@@ -30,7 +30,7 @@ export const clauses: ClausePatterns = {
   keepTogether: `
     omdat|nadat|voordat|terwijl|doordat|sinds, toen >@anySubject|@article, @comparative dan|als
     @adverb @adverb @finite >@anySubject_@word, ^ @adverb @finite >@anySubject|@article
-    @questionWord @finite >@anySubject, wat nou|nu? als, alles wat, stel je_voor? dat
+    @questionWord @finite >@anySubject, wat nou|nu? als, alles wat, zelfs dat, stel je_voor? dat
     mijn @word? @person en, ^ @preposition @determiner? @word @word? @finite >@anySubject|@article
   `,
 };

@@ -17,6 +17,7 @@ export const clustering: ClusteringRules = {
   `,
   synonyms: {
     niet: "geen",
+    "niet ooit": "nooit",
     altijd: "steeds|constant, elke|iedere keer",
     dom: "stom|stomme|domme",
     mislukkeling: "mislukking|loser",

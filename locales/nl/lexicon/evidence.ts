@@ -9,7 +9,7 @@ export const thoughts: WeightedPatterns = {
     ${MIND_READING}, ${PREDICTION}, ${BLAME}, ${SHOULD}, ${LABEL}
     // Verdicts.
     @be ~3 @poor, ik|dat|het|hij|ze @was @shade? @shade? een? @harsh|@insult, dat was @shade? een? @poor
-    voel|voelde ik? me @shade? @shade? @harsh, mis met me, met me mis, geen @word? @quality, haalt ~2 niets uit
+    voel|voelde ik? me @shade? @shade? @harsh, mis met me, met me mis, geen @word? @quality, haalt ~2 niets uit, tel ~1 niet mee, loop ~1 achter, nul @word, zelfs dat, niets ~1 kan, doet er ~1 niet toe
     verdien, te veel voor me, me ~2 te veel, niets|nooit ~2 goed|voor_elkaar|bereikt, haat mezelf|mijn, overkomt ~2 me, altijd ik|me $
     nooit ~3 gehouden|gegeven_om, hoor|pas ~3 niet|nergens, faal, schiet ~1 tekort, doe ~1 er ~1 niet toe, stel me ~1 aan
     // Helplessness and guesses.
@@ -24,7 +24,7 @@ export const thoughts: WeightedPatterns = {
     toch|sowieso|typisch|lijkt|betekent|bewijst, kan ~3 niet, dan ik $, @comparative dan, de enige, alsof
     niemand|iedereen|alles|niets @be|heeft|gaat|loopt|helpt|wil|kan|verandert|doet|krijgt|ziet
     ik haat|wil|blijf|verlies|durf, <ik_@first|@first_ik altijd|alles|niets, altijd @first ik
-    @other wil|willen, gaat ~2 vreemd, liegt|eindig|zak, alle anderen, gaat|loopt ~2 mis, lukt|werkt ~2 niet, voor gek|schut
+    hij|ze|iedereen wil|willen, wil|willen ~1 me|alleen, gaat ~2 vreemd, liegt|eindig|zak, alle anderen, gaat|loopt ~2 mis, lukt|werkt ~2 niet, voor gek|schut
   `,
   faint: `
     ^ als, altijd|steeds|constant|genoeg|gewoon|alleen_maar|ooit, niet meer, mijn leven, moet|mag|word|wordt
@@ -36,18 +36,18 @@ export const events: WeightedPatterns = {
   sure: "gisteren|gister|gisteravond|eergisteren|vanochtend|vanmorgen|laatst, vorige|vorig|afgelopen @timeUnit, @timeUnit geleden",
   likely: `
     @past, @participle, vandaag|vanmiddag|vanavond|vannacht, elke|iedere|volgende|deze|dit @timeUnit, @number @timeUnit, @weekday, om @number
-    al|sinds ~2 @timeUnit, ^ toen|nadat|terwijl|voordat >!@finite, @was ~2 in|op|bij|te_laat|jarig
+    al|sinds ~2 @timeUnit, ^ toen|nadat|terwijl|voordat >!@finite, ben|was @shade? niet @shade? @feeling, @was ~2 in|op|bij|te_laat|jarig
     @will ~5 plaatsvinden|aankomen|langskomen|verhuizen|beginnen
   `,
   faint: `
-    @was, had|hadden|kon|konden|wilde|wilden, @number, morgen|vaak|meestal|net, @doing, @going ~1 naar
-    altijd|nooit @preposition|de, @doing altijd|nooit, ^ mijn @word? @person
+    @was, had|hadden|kon|konden|wilde|wilden, @number, laten @word $, morgen|vaak|meestal|net, @doing, @going ~1 naar
+    altijd|nooit @preposition|de, @doing altijd|nooit, ^ mijn @word? @person, <mijn_@word|de_@word|ik|hij|ze *te|*de
     op|naar het|mijn? werk|school|kantoor, vergadering|overleg|feest|feestje|examen|tentamen|toets|afspraak|mail|bericht*|appje|presentatie|*gesprek|ruzie|afwijzing
   `,
 };
 
 export const hunches = `
-  @be|@going|kan|kunnen|moet|wil|willen|heb|heeft|hebben|doe|doet|maak|maakt, @minding, ^ @anySubject, ^ zo|wat|geen|niet|weer|nu
+  @be|@going|kan|kunnen|moet|wil|willen|heb|heeft|hebben|doe|doet|maak|maakt, @minding, ^ @anySubject >!@was|@past, niet $, ^ zo|wat|geen|niet|weer|nu
 `;
 
 export const questions = `

@@ -96,7 +96,7 @@ export const feelings: FeelingPatterns = {
   `,
   others: `
     <!@preposition hij|ze|je|hem|iedereen|niemand|iemand|zich
-    <!@preposition|@preposition_@determiner @person, @word >is|was|waren|heeft|leek|lijkt|werd|keek
+    <!@preposition|@preposition_@determiner @person, ^ @determiner? @word? @word >is|was|waren|heeft|leek|lijkt|werd|keek
   `,
   carriers: `
     @feel, @shade, ben|was|waren|is|heb|had|heeft|werd|word|geworden|geweest|raak|raakte|kreeg|krijg|schoot

@@ -63,8 +63,8 @@ export const grammarWords: Classes = {
     kwam|kwamen|ging|gingen|zag|zagen|gaf|gaven|nam|namen|riep|schreef|zat|zaten|stond|stonden|lag|reed|liep|liepen|bleef|bleven
     kreeg|kregen|viel|liet|lieten|sprak|vergat|verloor|verliet|begon|begonnen|sliep|at|dronk|sloeg|trok|las|stierf|overleed|brak|zei|zeiden
     vroeg|vroegen|keek|keken|deed|deden|werd|werden|moest|moesten|kocht|bracht|vertrok|hing
-    *elde|*elden|*erde|*erden|*orde|*orden|*urde|*urden|*akte|*akten|*ekte|*rkte|*chtte|*chte|*chten|*uwde|*uwden|*ilde|*aalde|*egde|*oide|*opte|*apte|*atte|*ette|*ordde|*aagde|miste
-    -voelde|voelden|wilde|dezelfde|hetzelfde|derde|vierde|verkeerde|woorden|worden|slechte|echte|gedachte|gedachten|nachten|klachten|wachten|verwachten|berichten|dachten|ziekte|zwakte|zelden|melden
+    *elde|*elden|*erde|*erden|*orde|*orden|*urde|*urden|*nkte|*ende|*akte|*akten|*ekte|*rkte|*chtte|*chte|*chten|*uwde|*uwden|*ilde|*aalde|*egde|*oide|*opte|*apte|*atte|*ette|*ordde|*aagde|miste
+    -volgende|verschillende|vervelende|komende|voldoende|onvoldoende|bekende|ellende|voelde|voelden|wilde|dezelfde|hetzelfde|derde|vierde|verkeerde|woorden|worden|slechte|echte|gedachte|gedachten|nachten|klachten|wachten|verwachten|berichten|dachten|ziekte|zwakte|zelden|melden
   `,
   participle: `
     ge*d|ge*t|ge*en|${SPLIT_PARTICIPLES}|ver*d|gedaan|gegaan
@@ -89,7 +89,7 @@ export const grammarWords: Classes = {
   third: `
     is|was|heeft|had|zal|zou|kan|kon|moet|wil|wilde|mag|weet|wordt|gaat|@past
     denkt|vindt|vond|haat|houdt|geeft|begrijpt|snapt|neemt|maakt|maakte|komt|blijft|laat|ziet|helpt|zegt|doet|lukt|loopt|ligt|klopt|lijkt|betekent
-    gebruikt|praat|lacht|luistert|reageert|antwoordt|belt|stuurt|schreeuwt|negeert|respecteert|waardeert|vertrouwt|liegt|behandelt|verandert|voelt|krijgt|zit|slaat|dreigt|gebeurt|overkomt|boeit
+    gebruikt|praat|lacht|luistert|reageert|antwoordt|belt|stuurt|schreeuwt|negeert|respecteert|waardeert|vertrouwt|liegt|behandelt|verandert|voelt|krijgt|zit|slaat|dreigt|gebeurt|overkomt|boeit|interesseert|mist|verdient|werkt|valt|telt|hoort|past|stelt|raakt|kijkt
   `,
   plural: `
     zijn|waren|hebben|hadden|zullen|zouden|kunnen|konden|moeten|willen|wilden|worden|gaan|@past

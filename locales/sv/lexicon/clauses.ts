@@ -4,8 +4,8 @@ import type { ClausePatterns, FramePatterns } from "@/types/lexicon";
 // an adverb when the subject follows the verb.
 export const clauses: ClausePatterns = {
   starts: `
-    jag|du|han|hon|hen|vi @midAdverb? @finite, <!@finite|@adverb_@word|@preposition|och|än jag
-    <!@preposition de|det|det_här|detta|allt|allting|inget|ingenting|alla|alla_andra|ingen|någon|folk @finite
+    jag|du|han|hon|hen|vi @midAdverb? @finite|@present, <!@finite|@adverb_@word|@preposition|@preposition_@word_@word|och|än jag
+    <!@preposition de|det|det_här|detta|sådant|allt|allting|inget|ingenting|alla|alla_andra|ingen|någon|folk @finite
     <!@preposition @determiner @word? @word @finite, <!@preposition|@determiner @person @finite
     <!@preposition|@determiner|@determiner_@word @definite @auxiliary|@past >!jag
     <!@preposition min @word? @person och jag
@@ -15,7 +15,7 @@ export const clauses: ClausePatterns = {
     // A second verb of the same subject.
     och|men @auxiliary|känner|kände|tänkte|tänker|skäms|skämdes|mår|mådde|tror|undrar
     men, eftersom|medan|innan|efter_att|för_att|när >@anySubject|@determiner|@person
-    varför @finite|just, vad|hur|vem @finite @anySubject, tänk om, vilken|vilket >@verdict, typiskt, om jag bara
+    varför @finite|just, vad|hur|vem @finite @anySubject, tänk om, vilken|vilket >@verdict, typiskt, inte ens det @finite, om jag bara
     vilket gjorde|gör|fick
   `,
   dependents: `
@@ -29,7 +29,7 @@ export const clauses: ClausePatterns = {
   keepTogether: `
     eftersom|medan|innan|när|än, efter|för att
     @adverb @adverb @finite >@anySubject_@word, ^ @adverb @finite >@anySubject|@determiner|@person
-    @questionWord @finite >@anySubject, tänk om, vad händer om, allt|inget|ingenting >jag_gör|jag_säger|jag_rör
+    @questionWord @finite >@anySubject, tänk om, vad händer om, inte ens det, allt|inget|ingenting >jag_gör|jag_säger|jag_rör
     tycker|tror|vet|hoppas|önskar >@anySubject_@finite, min @word? @person och, det här|där, alla andra
     ^ @preposition @determiner? @word @word? @finite >@anySubject|@determiner|@person
   `,
@@ -55,7 +55,7 @@ export const frames: FramePatterns = {
   // "Att" is dropped too, unless the word order after it depends on it.
   leadIns: THINKING.map(
     (words) => `
-      ${words} >att|@anySubject|@determiner|@person|@questionWord|@adverb_@finite|tänk|vilken|typiskt
+      ${words} >att|@anySubject|@determiner|@person|@questionWord|@adverb_@finite|@adverb_@word_@subject|tänk|vilken|typiskt
       ${words} att >!@anySubject_@midAdverb
     `,
   ).join(""),

@@ -13,6 +13,7 @@ export const clustering: ClusteringRules = {
     allt: "allting",
     alltid: "jämt|ständigt, hela tiden, varje gång",
     inte: "ej",
+    "inte någonsin": "aldrig",
     dum: "korkad|dumma|dumt",
     misslyckad: "misslyckande|förlorare|loser",
     förstör: "förstöra|förstörde|förstört|sabbar|sabba|sabbade|sabbat",

@@ -26,7 +26,7 @@ const names = {
   Nedstämd: `nedstämd*|deppig|deprimerad|nedslagen, ${felt("nere|låg")}, <@faring dåligt|skit|piss|uselt|kasst`,
   Förtvivlad: "förtvivlad|förtvivlan|förkrossad|desperat|knäckt",
   Sorg: "sorg|sorgen|sörjer|hjärtesorg",
-  Sårad: "sårad|sårade|sårar",
+  Sårad: "sårad|sårade|sårar, <det|det_här gör|gjorde @shade? ont >!i|att|när",
   Kränkt: "kränkt|förolämpad",
   Upprörd: "upprörd|upprörda|uppriven",
   Besviken: `${graded("besviken")}|besvikna|besvikelse`,
@@ -97,7 +97,7 @@ export const feelings: FeelingPatterns = {
   `,
   others: `
     <!@preposition du|han|hon|hen|de|alla|ingen|någon|folk|sig, gör|gjorde|gjort honom|henne|dem
-    <!@preposition|@preposition_@determiner @person, @word >är|var|blev|blir|verkade|verkar|såg|lät
+    <!@preposition|@preposition_@determiner @person, ^ @determiner? @word? @word >är|var|blev|blir|verkade|verkar|såg|lät
   `,
   carriers: `
     @feel, @shade, är|var|varit|blev|blir|blivit|har|hade|fick|får|fått|känns|kändes|mår|mådde|mått|mig|oss|och|eller|både

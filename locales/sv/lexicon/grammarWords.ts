@@ -2,7 +2,7 @@ import type { Classes } from "@/types/lexicon";
 
 const SUBJECTS = "jag|du|han|hon|hen|vi|ni|de";
 const OBJECTS = "mig|dig|honom|henne|oss|dem|sig";
-const THINGS = "det|detta|den|allt|allting|inget|ingenting|något";
+const THINGS = "det|detta|den|sådant|allt|allting|inget|ingenting|något";
 const INDEFINITES = "alla|ingen|någon|folk|man";
 const DETERMINERS = "min|mitt|mina|vår|vårt|våra|hans|hennes|deras|en|ett";
 const PREPOSITIONS =
@@ -48,7 +48,7 @@ export const grammarWords: Classes = {
   past: `
     *ade|*ades|*gde|*rde|*ngde|*mde|*vde|*jde|*llde|*kte|*pte|*ste|*dde
     -hade|tänkte|tyckte|trodde|borde|måste|senaste|närmaste|*aste|tredje|fjärde|värde|både|mådde|område|stressade|irriterade|misslyckade
-    fick|gick|kom|såg|gav|tog|sa|skrev|satt|stod|låg|sprang|föll|lät|skrek|sov|åt_middag|drack|slog|drog|bad|dog|bröt|grät|höll|hann|gjorde|hände|bjöd|försov|avbröt|mötte|bytte|satte|la|försvann|ljög
+    fick|gick|kom|såg|gav|tog|sa|skrev|satt|stod|låg|sprang|föll|lät|skrek|sov|åt_middag|drack|slog|drog|bad|dog|bröt|grät|höll|hann|gjorde|hände|brände|vände|använde|bjöd|försov|avbröt|mötte|bytte|satte|la|försvann|ljög
   `,
   supine: `
     *rat|*kat|*tat|*lat|*nat|*sat|*mat|*gat|*dat|*bbat|*ffat|*ppat|*vit|*git|*mit|*tit|*ckit|*llit|*tats|*kats|*rats|*lats
@@ -64,6 +64,8 @@ export const grammarWords: Classes = {
   minding: `
     tycker|tror|tänker|gillar|älskar|hatar|förstår|respekterar|uppskattar|litar|bryr|behöver|saknar|föraktar|dömer|ogillar|avskyr|anser|orkar
   `,
+  present:
+    "*ar|*er, -efter|under|över|eller|mer|fler|ner|heller|kvar|par|svar|klar|dagar|timmar|pengar|tårar|saker|vänner|minuter|gånger|tankar|kompisar",
   auxiliary:
     "är|var|har|hade|blir|blev|ska|skulle|kommer|kan|kunde|måste|borde|bör|vill|ville|får",
   finite: `

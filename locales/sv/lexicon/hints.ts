@@ -5,7 +5,7 @@ import type { HintPatterns } from "@/types/lexicon";
 export const MIND_READING = `
   @other @midAdverb? @minding, tycker|tror|hatar|tänker @other, @other tyckte|trodde|tänkte, ingen ~2 som @minding|vill
   @other vill ~2 inte|bara|aldrig, @other inte vill, ingen vill|lyssnar, vill ~2 bli av med mig, inte ~2 på allvar
-  @guess ~2 @upset, @upset på mig, tröttnat på mig, utnyttjar|undviker ~1 mig, skrattar|pratar|snackar ~2 åt|om mig, ser ner på mig
+  @guess ~2 @upset, @upset på mig, tröttnat på mig, utnyttjar|undviker ~1 mig, skrattar|pratar|pratade|snackar|snackade ~2 åt|om mig, ser ner på mig
   med flit|vilje, avsiktligt|medvetet, bakom min rygg, bakom ryggen, för att såra|jävlas|reta, struntar|skiter ~1 i mig
 `;
 
