@@ -20,4 +20,7 @@ export const TRANSLATIONS: Partial<
   fr: () => import("./fr/strings"),
   ko: () => import("./ko/strings"),
   ja: () => import("./ja/strings"),
+  es: () => import("./es/strings"),
+  pt: () => import("./pt/strings"),
+  it: () => import("./it/strings"),
 };
