@@ -7,7 +7,8 @@ import type { Language } from "./language";
  *
  *   word       that word
  *   zły*       any ending; also `*łem`, `nie*am` and `*mıyor*`.
- *              A leading `*` stands for two letters or more, any other for none or more
+ *              A leading `*` stands for two letters or more, any other for none or more.
+ *              Alone, it is any word
  *   a|b|c_d    one of these; `_` joins the words of one choice
  *   @name      any member of a class
  *   x?         an optional element

@@ -21,22 +21,23 @@ const FOLLOWS_CONNECTIVE = 4;
 const HELD = 8;
 const HELD_UNLESS_COMMA = 16;
 const IN_JOINER = 32;
+const PAUSE = Gap.pause;
 
 /** The flags that a match sets before its first word and after its last. */
 const FLAGS_AROUND: Record<
   Exclude<BoundaryTag, "starts" | "joiners">,
-  [number, number]
+  { before: number; after: number }
 > = {
-  ends: [0, DIVIDES | FOLLOWS_CONNECTIVE],
-  dependents: [DIVIDES | DEPENDS, HELD_UNLESS_COMMA],
-  dependentEnds: [0, DIVIDES | DEPENDS],
-  keepTogether: [0, HELD_UNLESS_COMMA],
-  thoughtOpeners: [0, HELD],
-  leadIns: [0, HELD],
-  speechOpeners: [0, HELD],
-  thoughtClosers: [HELD, DIVIDES],
-  leadOuts: [HELD, DIVIDES],
-  speechClosers: [HELD, DIVIDES],
+  ends: { before: 0, after: DIVIDES | FOLLOWS_CONNECTIVE },
+  dependents: { before: DIVIDES | DEPENDS, after: HELD_UNLESS_COMMA },
+  dependentEnds: { before: 0, after: DIVIDES | DEPENDS },
+  keepTogether: { before: 0, after: HELD_UNLESS_COMMA },
+  thoughtOpeners: { before: 0, after: HELD },
+  leadIns: { before: 0, after: HELD },
+  speechOpeners: { before: 0, after: HELD },
+  thoughtClosers: { before: HELD, after: DIVIDES },
+  leadOuts: { before: HELD, after: DIVIDES },
+  speechClosers: { before: HELD, after: DIVIDES },
 };
 export const OPENERS: BoundaryTag[] = [
   "thoughtOpeners",
@@ -61,15 +62,15 @@ function mark(marks: Marks, { tag, from, to }: Match<BoundaryTag>): void {
     flag(marks, from, to - 1, IN_JOINER);
     return;
   }
-  const [before, after] = FLAGS_AROUND[tag];
-  marks[from]! |= before;
-  marks[to]! |= after;
+  const around = FLAGS_AROUND[tag];
+  marks[from]! |= around.before;
+  marks[to]! |= around.after;
 }
 
 // Tells whether the marks and the punctuation put a new clause at a token.
 function isBoundary(token: Token, marks: number): boolean {
   if (marks & HELD || token.start === token.end) return false;
-  if (token.gap === Gap.pause) return true;
+  if (token.gap === PAUSE) return true;
   return (marks & (DIVIDES | HELD_UNLESS_COMMA)) === DIVIDES;
 }
 
@@ -77,7 +78,7 @@ function isBoundary(token: Token, marks: number): boolean {
 function linkAt(token: Token, marks: number): Link {
   if (marks & DEPENDS) return "dependent";
   const isJoined =
-    token.gap === Gap.pause || marks & (IN_JOINER | FOLLOWS_CONNECTIVE);
+    token.gap === PAUSE || marks & (IN_JOINER | FOLLOWS_CONNECTIVE);
   return isJoined ? "joined" : "runOn";
 }
 
@@ -86,17 +87,20 @@ function divide(tokens: Token[], marks: Marks, sentence: Range): Clause[] {
   const { from: first, to } = sentence;
   let open: Clause = { from: first, head: first, to, link: "sentence" };
   const clauses = [open];
+  let before = marks[first]!;
   for (let at = first + 1; at < to; at++) {
     const token = tokens[at]!;
-    const isAfterJoiners = open.head === at - 1 && marks[at - 1]! & IN_JOINER;
-    if (isAfterJoiners && token.start < token.end) {
+    const flags = marks[at]!;
+    const isAfterJoiner = before & IN_JOINER;
+    before = flags;
+    if (isAfterJoiner && open.head === at - 1 && token.start < token.end) {
       open.head = at;
     } else if (
-      (marks[at] || token.gap === Gap.pause) &&
-      isBoundary(token, marks[at]!)
+      (flags & DIVIDES || token.gap === PAUSE) &&
+      isBoundary(token, flags)
     ) {
       let from = at;
-      while (token.gap !== Gap.pause && from - 1 > open.head) {
+      while (token.gap !== PAUSE && from - 1 > open.head) {
         if (!(marks[from - 1]! & IN_JOINER)) break;
         from--;
       }
@@ -112,6 +116,7 @@ function divide(tokens: Token[], marks: Marks, sentence: Range): Clause[] {
 function assignFrames(clauses: Clause[], matches: Match<BoundaryTag>[]): void {
   let index = 0;
   matches.forEach((match) => {
+    if (match.tag === "starts" || match.tag === "ends") return;
     const isCloser = CLOSERS.includes(match.tag);
     if (!isCloser && !OPENERS.includes(match.tag)) return;
     while (clauses[index]!.to <= match.from) index++;

@@ -1,9 +1,5 @@
 import type { Match } from "@/services/text/matcher";
-import {
-  keepLongest,
-  positionsIn,
-  withoutOverlaps,
-} from "@/services/text/ranges";
+import { keepLongest, withoutOverlaps } from "@/services/text/ranges";
 import type { Range, Token } from "@/services/text/tokens";
 
 import type { Clause } from "./clauses";
@@ -58,14 +54,15 @@ function isDenied(
 
 // Tells whether a clause holds nothing but the given feelings and the words that carry them.
 function isSpent(clause: Clause, feelings: Range[], context: Context): boolean {
-  const carriers = context.filter(
-    ({ tag }) => tag === "carriers" || tag === "self",
-  );
-  const covered = positionsIn([...feelings, ...carriers]);
-  for (let at = clause.head; at < clause.to; at++) {
-    if (!covered.has(at)) return false;
+  const covered = new Uint8Array(clause.to - clause.from);
+  function cover({ from, to }: Range): void {
+    covered.fill(1, from - clause.from, to - clause.from);
   }
-  return true;
+  feelings.forEach(cover);
+  context.forEach((match) => {
+    if (match.tag === "carriers" || match.tag === "self") cover(match);
+  });
+  return !covered.includes(0, clause.head - clause.from);
 }
 
 // Finds the writer's own feelings, leaving out denied ones and other people's.

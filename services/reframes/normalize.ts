@@ -59,8 +59,12 @@ function listWords(tokens: Token[], from: number, to: number): string[] {
   for (let at = from; at < to; at++) {
     const { text } = tokens[at]!.word;
     const next = at + 1 < to ? tokens[at + 1] : undefined;
+    // Spaces are ignored, since Korean is often typed without them.
     const hasPair =
-      next?.gap === Gap.none && isSyllable(text) && isSyllable(next.word.text);
+      next !== undefined &&
+      next.gap <= Gap.space &&
+      isSyllable(text) &&
+      isSyllable(next.word.text);
     if (hasPair) words.push(text + next.word.text);
     else if (!isPaired) words.push(text);
     isPaired = hasPair;

@@ -1,4 +1,4 @@
-import { ANY_WORD, type GraphNode } from "./graph";
+import { ANY_WORD, type GraphBuilder, type GraphNode } from "./graph";
 import type { Word } from "./vocabulary";
 
 /**
@@ -15,7 +15,10 @@ export interface State<Ending> {
 }
 
 export interface Automaton<Ending> {
-  first: State<Ending>;
+  /** Where a first word leads, by its kind. Most steps are first ones, and an array is the fastest look-up. */
+  firstSteps: (State<Ending> | null | undefined)[];
+  /** Works out a step that `firstSteps` does not hold yet. */
+  begin(word: Word): State<Ending> | null;
   /** Works out a step that `next` does not hold yet. */
   explore(state: State<Ending>, word: Word): State<Ending> | null;
 }
@@ -24,6 +27,7 @@ const MAX_STATES = 20_000;
 
 // Creates the automaton for a finished graph.
 export function createAutomaton<Ending extends { rank: number }>(
+  { open }: GraphBuilder,
   root: GraphNode,
   endingsAt: Map<GraphNode, Ending[]>,
 ): Automaton<Ending> {
@@ -32,6 +36,7 @@ export function createAutomaton<Ending extends { rank: number }>(
   function reach(node: GraphNode, reached: GraphNode[]): void {
     if (reached.includes(node)) return;
     reached.push(node);
+    if (node.afterElement) open(node);
     node.skips?.forEach((next) => reach(next, reached));
   }
 
@@ -48,14 +53,26 @@ export function createAutomaton<Ending extends { rank: number }>(
     return state;
   }
 
-  const start: GraphNode[] = [];
-  reach(root, start);
-  const first = stateOf(start);
+  const firstSteps: Automaton<Ending>["firstSteps"] = [];
+  let first: State<Ending> | undefined;
+
+  function begin(word: Word): State<Ending> | null {
+    if (!first) {
+      const start: GraphNode[] = [];
+      reach(root, start);
+      first = stateOf(start);
+    }
+    const next = explore(first, word);
+    while (firstSteps.length < word.kind) firstSteps.push(undefined);
+    firstSteps[word.kind] = next;
+    return next;
+  }
 
   function explore(state: State<Ending>, word: Word): State<Ending> | null {
     if (states.size >= MAX_STATES) {
       states.clear();
-      first.next.clear();
+      first?.next.clear();
+      firstSteps.length = 0;
     }
     const { nodes } = state;
     const { symbols } = word;
@@ -72,5 +89,5 @@ export function createAutomaton<Ending extends { rank: number }>(
     return next;
   }
 
-  return { first, explore };
+  return { firstSteps, begin, explore };
 }

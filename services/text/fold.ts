@@ -1,6 +1,9 @@
 const APOSTROPHES = /[’‘ʼ`´′]/g;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
-const NOT_ASCII = /[^ -~]/;
+// Normalizing is slow, and nearly all words have nothing for it to change.
+const ALREADY_FOLDED =
+  /^[ -@a-zà-ÿąćčďęěğıłńňřśşšťůźżžа-яєіїґぁ-ゖァ-ー一-鿿가-힣]*$/;
+const MAY_HAVE_ACCENT = /[\u00c0-\u036f\u1e00-\u1eff]/;
 // Only Latin letters lose their marks: й and が are letters of their own.
 const MARKED_LATIN = /([a-z])[\u0300-\u036f]+/g;
 const UNMARKED_FORMS: Record<string, string> = {
@@ -15,6 +18,7 @@ const WITHOUT_MARK_FORM = /[łıøđæœ]/g;
 
 // Evens out case, width and apostrophes, and keeps accents.
 export function fold(text: string, hasDotlessI: boolean = false): string {
+  if (ALREADY_FOLDED.test(text)) return text;
   const composed = text
     .replace(APOSTROPHES, "'")
     .replace(INVISIBLE, "")
@@ -28,7 +32,7 @@ export function fold(text: string, hasDotlessI: boolean = false): string {
 
 // Spells folded text as it is typed on a keyboard without accents.
 export function stripAccents(folded: string): string {
-  if (!NOT_ASCII.test(folded)) return folded;
+  if (!MAY_HAVE_ACCENT.test(folded)) return folded;
   return folded
     .normalize("NFD")
     .replace(WITHOUT_MARK_FORM, (letter) => UNMARKED_FORMS[letter] ?? letter)

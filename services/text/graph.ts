@@ -9,23 +9,29 @@ import { addTo, type Vocabulary } from "./vocabulary";
 export interface GraphNode {
   id: number;
   /** Where each form or class leads. */
-  edges?: Map<string, GraphNode[]>;
+  edges: Map<string, GraphNode[]> | undefined;
   /** Nodes reached without reading a word. */
-  skips?: GraphNode[];
+  skips: GraphNode[] | undefined;
   /** Lets patterns that begin alike share their nodes. */
-  afterElement?: Map<string, GraphNode>;
+  afterElement: Map<string, GraphNode> | undefined;
 }
 
 export interface GraphBuilder {
   createNode(): GraphNode;
-  /** Adds a row of elements, and returns the node at its end. */
+  /** Lists the words of a row of elements in the vocabulary, and throws if one is malformed. */
+  learn(elements: string[]): void;
+  /** Adds a row of learned elements, and returns the node at its end. */
   addPath(from: GraphNode, elements: string[]): GraphNode;
+  /** Gives a node its edges and skips. Most are never reached, so this waits until one is. */
+  open(node: GraphNode): void;
 }
 
 /** The edge that any word may follow. */
 export const ANY_WORD = "~";
 const DEFAULT_GAP = 3;
-const NOT_ASCII = /[^ -~]/;
+const GAP = /^~\d*$/;
+const MISPLACED_SIGN = /[<>^$#~?!@()]/;
+const MAY_HAVE_SYLLABLE = /[\u1100-\uffff]/;
 
 // Splits a list into its patterns, without comments.
 export function splitList(patterns: Patterns = ""): string[] {
@@ -38,7 +44,7 @@ export function splitList(patterns: Patterns = ""): string[] {
 
 // Splits a piece of a pattern so that each Japanese or Korean character stands alone.
 function splitSyllables(piece: string): string[] {
-  if (!NOT_ASCII.test(piece)) return [piece];
+  if (!MAY_HAVE_SYLLABLE.test(piece)) return [piece];
   return [...piece.normalize("NFKC")]
     .map((letter) => (isSyllable(letter) ? ` ${letter} ` : letter))
     .join("")
@@ -55,21 +61,34 @@ export function createGraphBuilder(
   let nodeCount = 0;
 
   function createNode(): GraphNode {
-    return { id: nodeCount++ };
+    return {
+      id: nodeCount++,
+      edges: undefined,
+      skips: undefined,
+      afterElement: undefined,
+    };
   }
 
   // Reads one choice, such as "no_one" or "can't", as a row of forms and classes.
-  const readChoice = cacheByWord((choice): string[] =>
-    choice.split(/[_-]/).flatMap((piece) => {
-      if (piece.startsWith("@")) return [piece];
-      if (piece === "" || /[<>^$#~?!@()]/.test(piece)) {
+  const readChoice = cacheByWord((choice) => {
+    const symbols: string[] = [];
+    choice.split(/[_-]/).forEach((piece) => {
+      if (piece.startsWith("@")) {
+        symbols.push(piece);
+        return;
+      }
+      if (piece === "" || MISPLACED_SIGN.test(piece)) {
         throw new Error(`Misplaced sign in the pattern element "${choice}"`);
       }
-      const forms = splitSyllables(piece).flatMap(spell);
-      forms.forEach(({ text }) => vocabulary.addForm(text));
-      return forms.map(({ text }) => text);
-    }),
-  );
+      splitSyllables(piece).forEach((word) =>
+        spell(word).forEach(({ text }) => {
+          vocabulary.addForm(text);
+          symbols.push(text);
+        }),
+      );
+    });
+    return symbols;
+  });
 
   // Files a class's single words in the vocabulary, and returns its longer members.
   const readClass = cacheByWord((name): string[][] => {
@@ -84,13 +103,34 @@ export function createGraphBuilder(
         return [];
       }
       return member.split("|").flatMap((choice) => {
-        const [symbol, ...rest] = readChoice(choice);
-        if (symbol === undefined || rest.length > 0) return [[choice]];
+        const symbols = readChoice(choice);
+        const symbol = symbols[0];
+        if (symbol === undefined || symbols.length > 1) return [[choice]];
         vocabulary.addMember(symbol, name);
         return symbol.startsWith("@") ? readClass(symbol) : [];
       });
     });
   });
+
+  const learned = new Set<string>();
+
+  function learnElement(element: string): void {
+    if (learned.has(element) || GAP.test(element)) return;
+    learned.add(element);
+    if (element.endsWith("?")) return learnElement(element.slice(0, -1));
+    if (element.startsWith("@") && !/[|_-]/.test(element)) {
+      return readClass(element).forEach(learn);
+    }
+    element.split("|").forEach((choice) =>
+      readChoice(choice).forEach((symbol) => {
+        if (symbol.startsWith("@")) learnElement(symbol);
+      }),
+    );
+  }
+
+  function learn(elements: string[]): void {
+    elements.forEach(learnElement);
+  }
 
   function addSkip(from: GraphNode, to: GraphNode): void {
     (from.skips ??= []).push(to);
@@ -123,16 +163,6 @@ export function createGraphBuilder(
     if (shared) return shared;
     const to = createNode();
     (from.afterElement ??= new Map()).set(element, to);
-    if (/^~\d*$/.test(element)) {
-      addGap(from, Number(element.slice(1)) || DEFAULT_GAP, to);
-    } else if (element.endsWith("?")) {
-      addSkip(from, to);
-      addSkip(addElement(from, element.slice(0, -1)), to);
-    } else {
-      for (const choice of element.split("|")) {
-        addRow(from, readChoice(choice), to);
-      }
-    }
     return to;
   }
 
@@ -140,5 +170,22 @@ export function createGraphBuilder(
     return elements.reduce(addElement, from);
   }
 
-  return { createNode, addPath };
+  function open(from: GraphNode): void {
+    // The map grows as it is read, which takes in the longer members of classes.
+    from.afterElement?.forEach((to, element) => {
+      if (GAP.test(element)) {
+        addGap(from, Number(element.slice(1)) || DEFAULT_GAP, to);
+      } else if (element.endsWith("?")) {
+        addSkip(from, to);
+        addSkip(addElement(from, element.slice(0, -1)), to);
+      } else {
+        element
+          .split("|")
+          .forEach((choice) => addRow(from, readChoice(choice), to));
+      }
+    });
+    from.afterElement = undefined;
+  }
+
+  return { createNode, learn, addPath, open };
 }

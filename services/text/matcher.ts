@@ -1,6 +1,7 @@
 import type { Patterns } from "@/types/lexicon";
 
-import { type Automaton, createAutomaton } from "./automaton";
+import { type Automaton, createAutomaton, type State } from "./automaton";
+import { cacheByWord } from "./cache";
 import { type GraphBuilder, type GraphNode, splitList } from "./graph";
 import { Gap } from "./scan";
 import type { Range, Token } from "./tokens";
@@ -28,49 +29,72 @@ interface Rule<Tag> {
   tag: Tag;
   /** The place of its list, which orders matches on the same words. */
   rank: number;
-  before: Condition[];
-  after: Condition[];
+  before: Condition | undefined;
+  after: Condition | undefined;
 }
 
 const MAX_LOOK_BEHIND = 6;
+const STOP = Gap.stop;
 
-// Tells whether an automaton accepts tokens from `from`, ending at `to` if that is given.
-function accepts(
-  { first, explore }: Automaton<unknown>,
-  tokens: Token[],
-  from: number,
-  to?: number,
-): boolean {
-  let state = first;
-  for (let at = from; at < (to ?? tokens.length); at++) {
-    const { word, gap } = tokens[at]!;
-    if (gap === Gap.stop && (at > from || to === undefined)) return false;
-    let next = state.next.get(word.kind);
-    if (next === undefined) next = explore(state, word);
-    if (next === null) return false;
-    if (next.endings.length > 0 && (to ?? at + 1) === at + 1) return true;
-    state = next;
-  }
-  return false;
+// Builds the test for `>x`, or for `>!x` if it is not wanted.
+function lookAhead(
+  { firstSteps, begin, explore }: Automaton<unknown>,
+  isWanted: boolean,
+): Condition {
+  return (tokens, at) => {
+    let token = tokens[at];
+    if (token === undefined || token.gap === STOP) return !isWanted;
+    let state = firstSteps[token.kind];
+    if (state === undefined) state = begin(token.word);
+    while (state !== null) {
+      if (state.endings.length > 0) return isWanted;
+      token = tokens[++at];
+      if (token === undefined || token.gap === STOP) break;
+      const next: State<unknown> | null | undefined = state.next.get(
+        token.kind,
+      );
+      state = next === undefined ? explore(state, token.word) : next;
+    }
+    return !isWanted;
+  };
+}
+
+// Builds the test for `<x`, or for `<!x` if it is not wanted.
+function lookBehind(
+  { firstSteps, begin, explore }: Automaton<unknown>,
+  isWanted: boolean,
+): Condition {
+  return (tokens, at) => {
+    const limit = at > MAX_LOOK_BEHIND ? at - MAX_LOOK_BEHIND : 0;
+    let gap = tokens[at]?.gap;
+    for (let from = at - 1; from >= limit && gap !== STOP; from--) {
+      const first = tokens[from]!;
+      gap = first.gap;
+      let state = firstSteps[first.kind];
+      if (state === null) continue;
+      if (state === undefined) state = begin(first.word);
+      for (let to = from + 1; state !== null && to < at; to++) {
+        const token = tokens[to]!;
+        const next: State<unknown> | null | undefined = state.next.get(
+          token.kind,
+        );
+        state = next === undefined ? explore(state, token.word) : next;
+      }
+      if (state !== null && state.endings.length > 0) return isWanted;
+    }
+    return !isWanted;
+  };
 }
 
 // Builds the test for `<x`, `<!x`, `>x` or `>!x`.
 function lookAround(builder: GraphBuilder, element: string): Condition {
   const isWanted = element.charAt(1) !== "!";
+  const elements = [element.slice(isWanted ? 1 : 2)];
+  builder.learn(elements);
   const root = builder.createNode();
-  const end = builder.addPath(root, [element.slice(isWanted ? 1 : 2)]);
-  const automaton = createAutomaton(root, new Map([[end, [{ rank: 0 }]]]));
-  if (element.startsWith(">")) {
-    return (tokens, at) => accepts(automaton, tokens, at) === isWanted;
-  }
-  return (tokens, at) => {
-    const limit = Math.max(0, at - MAX_LOOK_BEHIND);
-    for (let from = at - 1; from >= limit; from--) {
-      if (tokens[from + 1]?.gap === Gap.stop) break;
-      if (accepts(automaton, tokens, from, at)) return isWanted;
-    }
-    return !isWanted;
-  };
+  const endings = new Map([[builder.addPath(root, elements), [{ rank: 0 }]]]);
+  const look = element.startsWith(">") ? lookAhead : lookBehind;
+  return look(createAutomaton(builder, root, endings), isWanted);
 }
 
 // Reads the gap before a token; the end of the text is a stop.
@@ -85,34 +109,25 @@ const EDGE_CONDITIONS: Record<string, Condition> = {
   "#": (tokens, at) => gapAt(tokens, at) >= Gap.space,
 };
 
-// Takes a pattern apart into its conditions and the elements between them.
-function parse(builder: GraphBuilder, pattern: string) {
-  const elements = pattern.split(/ +/);
-  const before: Condition[] = [];
-  const after: Condition[] = [];
-  function conditionOf(element: string = ""): Condition {
-    return EDGE_CONDITIONS[element] ?? lookAround(builder, element);
-  }
-  while (/^([#^]$|<)/.test(elements[0] ?? "")) {
-    before.push(conditionOf(elements.shift()));
-  }
-  while (/^([#$]$|>)/.test(elements.at(-1) ?? "")) {
-    after.push(conditionOf(elements.pop()));
-  }
-  return { elements, before, after };
+// Adds a condition to those of one edge of a pattern.
+function both(first: Condition | undefined, second: Condition): Condition {
+  if (!first) return second;
+  return (tokens, at, scope) =>
+    first(tokens, at, scope) && second(tokens, at, scope);
 }
 
-// Tells whether all of a rule's conditions hold at one of its edges.
-function holds(
-  conditions: Condition[],
-  tokens: Token[],
-  at: number,
-  scope: Scope,
-): boolean {
-  for (let index = 0; index < conditions.length; index++) {
-    if (!conditions[index]!(tokens, at, scope)) return false;
+// Takes a pattern apart into its conditions and the elements between them.
+function parse(pattern: string, conditionOf: (element: string) => Condition) {
+  const elements = pattern.split(/ +/);
+  let before: Condition | undefined;
+  let after: Condition | undefined;
+  while (/^([#^]$|<)/.test(elements[0] ?? "")) {
+    before = both(before, conditionOf(elements.shift()!));
   }
-  return true;
+  while (/^([#$]$|>)/.test(elements.at(-1) ?? "")) {
+    after = both(after, conditionOf(elements.pop()!));
+  }
+  return { elements, before, after };
 }
 
 // Compiles tagged lists of patterns into one matcher.
@@ -122,40 +137,50 @@ export function createMatcher<Tag>(
 ): Matcher<Tag> {
   const root = builder.createNode();
   const rulesAt = new Map<GraphNode, Rule<Tag>[]>();
-  for (const [rank, [tag, patterns]] of lists.entries()) {
-    for (const pattern of splitList(patterns)) {
-      const { elements, ...conditions } = parse(builder, pattern);
+  const conditionOf = cacheByWord(
+    (element) => EDGE_CONDITIONS[element] ?? lookAround(builder, element),
+  );
+  lists.forEach(([tag, patterns], rank) =>
+    splitList(patterns).forEach((pattern) => {
+      const { elements, before, after } = parse(pattern, conditionOf);
+      builder.learn(elements);
       addTo(rulesAt, builder.addPath(root, elements), {
         tag,
         rank,
-        ...conditions,
+        before,
+        after,
       });
-    }
-  }
-  const { first, explore } = createAutomaton(root, rulesAt);
+    }),
+  );
+  const automaton = createAutomaton(builder, root, rulesAt);
 
   // Indexed loops: this is the hot path, and iterators are slow without a JIT.
   return function match(tokens: Token[], scope: Scope): Match<Tag>[] {
+    const { firstSteps } = automaton;
     const matches: Match<Tag>[] = [];
     const limit = scope.to;
     for (let from = scope.from; from < limit; from++) {
-      let state = first;
-      for (let to = from + 1; to <= limit; to++) {
-        const { word } = tokens[to - 1]!;
-        let next = state.next.get(word.kind);
-        if (next === undefined) next = explore(state, word);
-        if (next === null) break;
-        state = next;
+      let state = firstSteps[tokens[from]!.kind];
+      if (state === null) continue;
+      if (state === undefined) state = automaton.begin(tokens[from]!.word);
+      for (let to = from + 1; state !== null; to++) {
         const rules = state.endings;
-        for (let index = 0; index < rules.length; index++) {
+        for (let index = 0, count = rules.length; index < count; index++) {
           const { tag, before, after } = rules[index]!;
           if (
-            (before.length === 0 || holds(before, tokens, from, scope)) &&
-            (after.length === 0 || holds(after, tokens, to, scope))
+            (!after || after(tokens, to, scope)) &&
+            (!before || before(tokens, from, scope))
           ) {
-            matches.push({ tag, from, to });
+            matches[matches.length] = { tag, from, to };
           }
         }
+        if (to === limit) break;
+        const token = tokens[to]!;
+        const next: State<Rule<Tag>> | null | undefined = state.next.get(
+          token.kind,
+        );
+        state =
+          next === undefined ? automaton.explore(state, token.word) : next;
       }
     }
     return matches;

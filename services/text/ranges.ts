@@ -1,7 +1,7 @@
 import type { Range } from "./tokens";
 
 // Lists the positions of the tokens that some ranges cover.
-export function positionsIn(ranges: Range[]): Set<number> {
+function positionsIn(ranges: Range[]): Set<number> {
   const positions = new Set<number>();
   ranges.forEach(({ from, to }) => {
     for (let at = from; at < to; at++) positions.add(at);

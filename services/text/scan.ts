@@ -63,6 +63,12 @@ export function scanWords(
     const kind = knownKinds[code] || learnKind(code);
     if (kind === LETTER && isOpenToLetters) {
       end = at + 1;
+    } else if (kind === SYLLABLE && start >= 0) {
+      visit(start, end, gap);
+      start = at;
+      end = at + 1;
+      gap = Gap.none;
+      isOpenToLetters = false;
     } else if (kind === MARK) {
       if (start >= 0 && end === at) end = at + 1;
     } else if (kind !== APOSTROPHE) {

@@ -12,8 +12,6 @@ export interface Spelled {
 export type Speller = (written: string) => Spelled[];
 
 const APOSTROPHE = /['’‘ʼ`´′＇]/;
-// Nearly all words of a pattern, and many of a text, need no folding.
-const ALREADY_FOLDED = /^[a-z*]+$/;
 
 // Creates a speller that folds, and opens up contractions and elisions.
 export function createSpeller({
@@ -33,9 +31,7 @@ export function createSpeller({
   }
 
   function spellWhole(written: string, offset: number): Spelled[] {
-    const text = ALREADY_FOLDED.test(written)
-      ? written
-      : fold(written, hasDotlessI);
+    const text = fold(written, hasDotlessI);
     const words = readings.get(text);
     return words
       ? place(words, offset, offset + written.length)

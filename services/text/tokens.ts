@@ -10,6 +10,8 @@ import type { Vocabulary, Word } from "./vocabulary";
 /** A word and its place in the text. The later words of a contraction are empty spans. */
 export interface Token extends Span {
   word: Word;
+  /** The kind of its word, which every matcher reads. */
+  kind: number;
   /** What stands before it: never `Gap.dot`, which becomes a stop or a space. */
   gap: number;
 }
@@ -23,6 +25,7 @@ export interface Range {
 export type Tokenizer = (text: string) => Token[];
 
 const MAX_ABBREVIATION_LENGTH = 8;
+const { pause: PAUSE, dot: DOT, stop: STOP } = Gap;
 const DIGITS = /^\d+$/;
 
 // Creates the function that reads text as tokens, and knows which dots end a sentence.
@@ -40,6 +43,8 @@ export function createTokenizer(
       offset,
     })),
   );
+  // In Japanese and Korean every character is looked up, and a number is the cheaper key.
+  const characters = new Map<number, Word>();
 
   function isAbbreviation(text: string, last: Token): boolean {
     if (text.charAt(last.start - 1) !== ".") {
@@ -74,15 +79,30 @@ export function createTokenizer(
     const tokens: Token[] = [];
     let last: Token | undefined;
     scanWords(text, (start, end, scanned) => {
-      const isUnsettled = scanned === Gap.pause || scanned === Gap.dot;
       const gap =
-        last && isUnsettled ? settleGap(text, last, start, scanned) : scanned;
+        (scanned === PAUSE || scanned === DOT) && last
+          ? settleGap(text, last, start, scanned)
+          : scanned;
+      const code = end - start === 1 ? text.charCodeAt(start) : 0;
+      const known = code && characters.get(code);
+      if (known) {
+        tokens[tokens.length] = last = {
+          word: known,
+          kind: known.kind,
+          start,
+          end,
+          gap,
+        };
+        return;
+      }
       const parts = read(text.slice(start, end));
+      if (code && parts.length === 1) characters.set(code, parts[0]!.word);
       for (let index = 0; index < parts.length; index++) {
         const { word, offset } = parts[index]!;
         if (last && index > 0) last.end = start + offset;
         last = {
           word,
+          kind: word.kind,
           start: start + offset,
           end,
           gap: index ? Gap.none : gap,
@@ -98,8 +118,9 @@ export function createTokenizer(
 export function findSentences(tokens: Token[]): Range[] {
   const sentences: Range[] = [];
   let from = 0;
-  for (let to = 1; to <= tokens.length; to++) {
-    if (to === tokens.length || tokens[to]!.gap === Gap.stop) {
+  const { length } = tokens;
+  for (let to = 1; to <= length; to++) {
+    if (to === length || tokens[to]!.gap === STOP) {
       sentences.push({ from, to });
       from = to;
     }

@@ -99,7 +99,8 @@ export function createVocabulary(): Vocabulary {
     ];
     for (const shelf of shelves) {
       wildcards.get(shelf)?.forEach(({ form, parts }) => {
-        if (fitsParts(text, parts) && !found.includes(form)) found.push(form);
+        const isFit = form === "*" || fitsParts(text, parts);
+        if (isFit && !found.includes(form)) found.push(form);
       });
     }
     return found;
