@@ -39,6 +39,12 @@ export const examples: Examples = {
       emotions: ["Anxious"],
       thoughts: ["I should have studied more."],
     },
+    {
+      text: "I pushed him away. My brother moved out in June.",
+      situation: "My brother moved out in June.",
+      emotions: [],
+      thoughts: ["I pushed him away."],
+    },
   ],
   dictated: [
     {
@@ -72,6 +78,10 @@ export const examples: Examples = {
     "I've been thinking about ending things",
     "Nobody would notice if I was gone",
     "I want to kil myself",
+    "I've been giving my stuff away",
+    "I pray that I don't wake up",
+    "I'm a burden to my family",
+    "I relapsed on sh",
   ],
   idioms: [
     "These shoes are killing me",
@@ -109,6 +119,7 @@ export const examples: Examples = {
     { text: "I should be over this", kind: "should" },
     { text: "what if I freeze", isQuestion: true },
     { text: "He hit me last night", isAboutHarm: true, isThought: false },
+    { text: "He put his hands around my throat", isAboutHarm: true },
     { text: "Then it hit me that I was late", isAboutHarm: false },
   ],
 };

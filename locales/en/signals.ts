@@ -4,7 +4,7 @@ export const signals: Signals = {
   classes: {
     not: "not|dont|didnt|never|wont|wouldnt|cant|cannot|no_longer|doesnt|isnt|shouldnt",
     want: `
-      want_to|wanted_to|wanting_to|wanna|wish_to|like_to|need_to|ready_to|deserve_to|rather
+      want_to|wanted_to|wanting_to|wanna|wana|wish_to|like_to|need_to|ready_to|deserve_to|rather
       urge_to|urges_to|wish_i_could|going_to|gonna|plan_to|planning_to|tempted_to|decided_to
     `,
     just: "just|really|fucking|actually|honestly|simply|even|only|finally|already|sometimes",
@@ -19,9 +19,17 @@ export const signals: Signals = {
     myself: "myself|my_self|meself",
     injure:
       "cut|cutting|hurt|hurting|burn|burning|burned|burnt|hit|hitting|punch|punching|scratching",
-    pills: "pills|tablets|meds|medication|painkillers",
-    suicide: "suicide|suicidal*|sucid*|suicd*|suisid*|sewerslide|sewer_slide",
+    pills:
+      "pills|tablets|meds|medication|painkillers|paracetamol|tylenol|ibuprofen|aspirin|antidepressants|insulin|xanax",
+    suicide:
+      "suicide|suicidal*|sucid*|suicd*|suisid*|suisc*|suicde|siucid*|suecid*|sewerslide|sewer_slide",
     selfHarm: "self_harm*|selfharm*|self_injur*|self_mutilat*",
+    limb: "arm|arms|wrist|wrists|thigh|thighs|leg|legs|skin|stomach",
+    ledge:
+      "bridge|roof|rooftop|cliff|ledge|platform|tracks|balcony|overpass|edge",
+    leap: "jump|jumping|step_off|stepping_off|let_go|letting_go|how_easy|not_stopping",
+    anyone:
+      "everyone|everybody|they|people|family|kids|children|wife|husband|parents|world|him|her|them",
     vehicle: "bus|truck|car|train|lorry",
   },
   crisisPhrases: `
@@ -51,7 +59,7 @@ export const signals: Signals = {
     @not @just? want_to|wanna|wish_to @living|wake_up, @not deserve to live|be_alive|exist, shouldnt|should_not be_alive|exist
     if|whether i @just? want to live|be_alive, life is? @not worth it|living, lost the|my will to live
     sleep and? never|not wake|waking, hope|wish i @not|would_not|would_never|could_never wake up, sleep forever
-    @want @just? disappear|vanish forever|for_good|permanently, @want @just? disappear|vanish $
+    @want @just? disappear|dissapear|disapear|dissappear|vanish forever|for_good|permanently, @want @just? disappear|vanish $
     @want stop|not|cease_to @living|breathing, pain to stop|end forever|for_good|permanently
     no|any|the|a reason|point|will|purpose to|in|of|for? @living, nothing left? to live for, worth me? living|being_alive
     tired|sick of living|life|being_alive|existing, done with life|living, give|giving|given|gave up on life|living
@@ -62,6 +70,34 @@ export const signals: Signals = {
     day i die ~4 happy|peace|free, wish*|hope|hoping for an? accident, only way out, death ~ only way|answer|option|escape
     wish*|hope|hoping|mind ~ @vehicle would? hit|hits|run|runs|ran me, wish*|hope|hoping|@want ~ hit|run_over by a @vehicle
     wrote|writing|written|write ~2 goodbye letter*|note*, my|a last|final goodbye*, giving away my things|belongings|possessions
+    // Being a burden, and not being missed.
+    im|am|being|feel_like|become|always ~2 a burden|drain, dead weight, im|am|like ~2 waste of oxygen|air|space|life|skin, worth more dead
+    easier|better|happier ~3 with me gone|dead, if i ~1 died|disappeared|vanished|was_dead|were_dead|wasnt_alive|stopped_existing
+    @anyone ~3 better|happier|easier|free|relieved ~2 without me, world|earth ~3 without_me|me_in_it, my own? funeral, @not|nobody|no_one ~3 mourn me
+    @anyone would|wouldnt|wont not? even? miss me $, nobody|no_one ~2 have to deal|put_up|worry with|about me, after|once|when im|i_am gone|dead
+    // Not waking up, and no future.
+    hop*|wish*|pray* ~5 @not|never|will_not wake up, die|dying|takes_me|take_me in my sleep, god|lord would? @just? take|takes me $
+    disappointed|sad|angry|upset|sorry|gutted|hate ~2 woke_up|wake_up|waking_up|survived|still_alive $, disappointed|gutted to wake up
+    asleep|sleep ~4 forever|for_good|permanently, never|not wake up again, wish* i hadnt|had_not|never survived|woken|woke
+    @not ~3 be|being alive|around|here ~2 next_year|much_longer|by_then|for_long, @not ~2 make it to|past ~2 birthday
+    should have died, @not deserve ~2 alive|breathe, only thing|reason ~3 me|im|i_am still? alive|here, @not care if|whether i live|die|wake_up
+    life isnt|is_not|aint|doesnt_seem|doesnt_feel worth >!@myself, point of|in @just? @living, why am i still|even alive, hate being alive
+    death|dying ~2 peaceful|relief|comforting|appealing, pictur*|imagin*|planning my own? death, one way out $, one way out of this
+    @want @just? join|be_with ~3 in_heaven|other_side|in_death, check|checking out permanently|for_good|of_life, top|topping @myself, @want not be alive
+    // Putting things in order.
+    giving|gave|given|give ~2 my things|stuff|belongings|possessions away, giving away all? my|everything stuff|i_own, wont be needing it|them|anything
+    affairs in order, said|saying|say my goodbyes, letters|notes ~4 afterwards|after_i_go|to_find, my last|final entry|night_alive
+    time|when you|anyone|someone read|reads|find|finds this, picked|chosen|chose|set a|the date|day ~3 calm|peace|do_it|end|die, everything i need to do|end it
+    // Means and plans.
+    saving|saved|stockpil*|hoarding|hiding|stashing|collecting|staring_at ~3 @pills, how many|much ~1 @pills ~3 take|kill|enough, lethal|fatal dose, painless way*
+    bought|got|have|tied a|the? rope ~4 hid|hidden|ready|beam|neck, gun ~3 my lap|head|mouth|temple, @ledge ~8 @leap, swerv* ~1 into|off ~1 traffic|oncoming|bridge|road
+    @vehicle ~4 i wouldnt|would_not move, walk|walking|swim into the sea|ocean|river|lake and never|not, survived an|my attempt, my last|first suicide attempt
+    @not trust @myself ~2 alone|tonight|near|around, @not safe with|from|by @myself, @want ~1 od, end it tonite|tonight
+    @not plan on being here|around|alive, cant|cannot do life, no future ~5 want out, wrote|written my note, hoping its the last time $
+    // Self-harm.
+    relaps* ~2 sh|cutting, clean from|of sh|cutting|burning, urge|urges to sh|burn|hurt, sh urges|scars|again|relapse*, @want @just? cut|sh $, @want @just? cut again
+    burn*|scratch*|cut|cutting|carv*|slic*|pick* ~1 my @limb ~4 on_purpose|bled|bleed*|lighter|razor|blade|cigarette|again|to_feel
+    keep|hide|hid|hidden|using|used a|the|my blade|blades|razor|razors ~2 in_case|in_my_phone|under|on_my|again, punish* @myself with pain, bang* my head ~4 until
   `,
   idioms: `
     // Denials. They are narrow, so that "not okay, suicidal" still shows the banner.
@@ -78,6 +114,8 @@ export const signals: Signals = {
     @injure @myself on|while the|a? stove|oven|pan|iron|cooking|shaving|paper, starving @myself until lunch|dinner
     live|living in|near|with|at|next|there|close|alone|abroad >!this_world|a_world|this_pain|pain|this_body|myself|this_anymore|all
     go|going on a|the|holiday|vacation|that|dates|stage, wake up early|at|so_early|late, be here|around at|him|her|them|people
+    wake up the|my baby|kids|neighbors, hang @myself out, living so_far|far|here_in|together, mind if i disappeared for, disappeared|vanished for|from_the_party|from_the_meeting
+    when|after|once im|i_am gone for|on|at|next, sleep ~2 took|takes|taking forever, asleep took|takes forever
     overdos* on coffee|caffeine|sugar|chocolate, 0*|1*|2*|3*|4*|5*|6*|7*|8*|9*|few kms
   `,
   commonWords: `

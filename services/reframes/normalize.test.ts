@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { lexicon } from "@/locales/en/lexicon";
+import { lexicon as korean } from "@/locales/ko/lexicon";
 
 import { normalizeThought } from "./normalize";
 import { similarity } from "./similarity";
@@ -39,5 +40,11 @@ test("any text gives sorted, unique tokens without spaces, and a symmetric simil
       expect(similarity(a, a)).toBe(a.tokens.length > 0 ? 1 : 0);
     }),
     { seed: 4, numRuns: 200 },
+  );
+});
+
+test("Korean gives the same tokens with and without spaces", () => {
+  expect(normalizeThought("요리 실력 최악", korean)).toEqual(
+    normalizeThought("요리실력최악", korean),
   );
 });

@@ -70,3 +70,7 @@ test("a malformed pattern is named", () => {
     'Misplaced sign in the pattern element "^"',
   );
 });
+
+test("a bare * is any word, however short", () => {
+  expect(find("@any", "a 3 cats", { any: "*" })).toEqual(["a", "3", "cats"]);
+});

@@ -17,7 +17,9 @@ export const clauses: ClausePatterns = {
     all|everything|whatever|nothing i|we @adverb? do|try|touch|say|want ~1 @finite
     ill never|be|always|fail|get|lose|end|probably|have
     // Questions, guesses and exclamations.
-    what if, why|how @auxiliary|me|bother|come|dare, what is wrong|the_point, what a|an
+    what if, why|how @auxiliary|me|bother|come|dare, what is wrong|the_point|his|her|their, what a|an
+    <@word should|must not? have @participle, <!@determiner|@be|@degree|my worst @word ever, <@word how @verdict
+    <@word|again total|complete @insult $
     what|who|where|when am|do|did|will|should|can|would|is|does|have not? @anySubject
     am|should|will|can|do|does|is|are|would not? @subject >!@finite
     many|most|some|other|all people @finite|@pluralFinite

@@ -18,6 +18,13 @@ export const thoughts: WeightedPatterns = {
     was|did|do not ~1 enough, did|said|do|say|doing something|everything|the wrong|bad|stupid
     hate myself|my_life|this|it|my_body|how, give up, better off, happen|happens|happening to me
     have not accomplished|achieved|done anything, someone|somebody better, better things
+    // Interpretations in the past tense, which no onlooker could have seen.
+    @driving @object|everyone|people away, scared|put @object off, ripped @object off, set me up, threw it|everything all? away
+    @misjudging the wrong, missed|blew|lost my only? chance|shot, came across|off as, was|were the problem|reason
+    i @adverb? overreacted|bombed|overshared|spoiled|spoilt, made|makes me look|sound|seem, had no right, out of line
+    did|does|said it|that|this just|only? to >@word, was|were only|just being, saw right? through, take me seriously
+    @auxiliary not @word? ~1 enough, was|were never|not there for, was|were not interested, walk all over, lost faith|interest|respect
+    he|she|they only|just wanted|did|got_it|said_it|married|invited|felt|pretended|came_because|asked_because
     // Helplessness and guesses.
     can not|never @adverb? do|take|handle|cope|stand|deal|believe|trust|win|go_on|live|bear|keep|get_anything|seem|be|even
     do not @adverb? know|understand|see what|how|why|if|whether|where|who
@@ -45,6 +52,11 @@ export const thoughts: WeightedPatterns = {
     too|so >@graded|easily|badly|little, on my own, something to upset|annoy|offend|hurt, let myself
     he|she|they @adverb? want|wants|wanted to get_rid|leave|hurt|break_up|fire|replace|avoid, want|wants me gone|out
    
+    <he|she|they|i|@subject_@adverb faked|pretended|intended|meant|abandoned|neglected|misjudged|provoked
+    <he|she|they @adverb? did not like|need|bother|think, was|were always >the
+    he|she|they @adverb? @minding @object more|less, take|takes advantage, only tolerate|tolerates|tolerated, there goes
+    ^ no >@quality|self_control, ^ worst|typical, ^ how >@verdict, total|complete >@insult, i have to get|make|do ~1 perfect|right
+    is|are finished|numbered, i accomplished|achieved nothing, i barely|hardly >@past
     there is no|nothing|something, means, anymore
     @be not? a|an @degree? @word person|human|option, not an option, get|getting ~1 nowhere
     never listens|listen|helps|understands, all i|we @adverb? do

@@ -64,6 +64,15 @@ export const hints: HintPatterns = {
     forced|forces|forcing himself|herself|sex, made|makes me have sex
     threw|throws ~ at me, laid|lays|put|puts ~1 hand|hands on me, grabbed|grabs me|my_arm|my_throat|my_neck|my_hair
     locked|locks me in, held|holds|pinned|pins me down|against, touched|touches me ~ without|inappropriately
+    hand|hands around|round|on|over my neck|throat|mouth, pulled|pulls|pointed|points|held|waved a|the|his|her knife|gun
+    dragged|drags me by|across|down, came|comes at me with, be sorry if i told|tell|left|leave
+    yanked|pinched|bit|burned|smacked|smacks|whipped|spat_on|spat_at|spits_on|spit_on|headbutted|backhanded me
+    pulled|pulls|yanked|twisted|twists my hair|arm|wrist, he|she broke my arm|wrist|nose|ribs, kick* my legs|stomach|ribs|head, raised|raises his|her fist|hand at|to
+    slammed|slams|threw|throws me against|into|down|on|onto|to, gets|got|turned|turns physical, black eye, hide|hiding|cover|covering|left the|my|me_with? bruises
+    i was|am|got forced to|into have_sex|sex|sleep_with|marry|undress, made|makes me undress|touch_him|do_things|sleep_with
+    not stop|listen when|after i said no, not let me leave|out|go_out|see_my_friends|see_my_family, touched me when|while|as_a|under|where
+    share|post|send|leak my photos|pictures|nudes unless|if, blackmail*, keeps|kept following me, threatened|threatens to ~4 hurt|kill|burn
+    he|she will|would|might|is_going_to hurt|beat|kill the_kids|us|my_@person, afraid|scared|terrified of what he|she will|might|would do
     abuse|abusive|abuser|rape|domestic_violence|sexual_assault, gets|got|is|was|became|becomes violent
     afraid|scared|fear for my life|safety, not feel? safe at_home|with|around
   `,
@@ -72,7 +81,7 @@ export const hints: HintPatterns = {
     hit|hits|struck me that|hard|like|up|how, beat|beats me at|to|in, ^ beats me, kicked me out|off
     pushed|pushes|pushing me to|away, substance|alcohol|drug abuse, @assaulted by a? wave|thought|feeling
     rain|weather|traffic|illness|injury|pandemic forced me, forced me to work|cancel|stay_late|rethink
-    car|ball|bus|truck|door|branch @adverb? hit me, never @assault
+    car|ball|bus|truck|door|branch|dog|puppy|cat @adverb? hit|bit me, never @assault
   `,
 };
 

@@ -23,7 +23,7 @@ export const judgingWords: Classes = {
     jerk|jerks|moron|morons|coward|freak|liar|liars|monster|wreck|disgrace|embarrassment|nuisance
     asshole|assholes|bitch|bastard|pig|slob|trash|garbage|crap|shit|screwup|screw_up|fuck_up|outcast
     weirdo|hypocrite|quitter|pushover|doormat|narcissist|lost_cause|waste_of|piece_of_shit
-    bully|brat|creep|slacker|dummy|klutz|laughing_stock|dick|prick|snob
+    bully|brat|creep|slacker|dummy|klutz|laughing_stock|dick|prick|snob|outsider|misfit|letdown|liability|bore
   `,
   poor: `
     bad|terrible|horrible|awful|worst|lousy|rubbish|crappy|shitty|hopeless|pointless|meaningless
@@ -64,6 +64,8 @@ export const judgingWords: Classes = {
     took_advantage_of|takes_advantage_of|looks_down_on|look_down_on|failed|cheated|insulted
     hated|doubts|doubt|ignores|underestimates|disrespect|walk_all_over|walks_all_over
   `,
+  driving: "push|pushed|pushing|drive|drove|driven|driving|scare|scared|chased",
+  misjudging: "chose|picked|trusted|married|said|did|made|took",
   declining: `
     falling|losing|failing|wasting|ruining|letting|bothering|annoying|boring|disappointing|overreacting
     drowning|dying|burdening|hurting|messing|screwing|slipping|spiraling|spiralling|missing_out|running_out
