@@ -6,6 +6,9 @@ type Loader = () => Promise<{ lexicon: Lexicon }>;
 // One line per language. Each is evaluated when first needed, so start-up pays for none.
 const LOADERS: Partial<Record<Language, Loader>> & { en: Loader } = {
   en: () => import("./en/lexicon"),
+  tr: () => import("./tr/lexicon"),
+  uk: () => import("./uk/lexicon"),
+  ru: () => import("./ru/lexicon"),
   ko: () => import("./ko/lexicon"),
   ja: () => import("./ja/lexicon"),
   sv: () => import("./sv/lexicon"),

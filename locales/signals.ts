@@ -11,3 +11,6 @@ export { signals as fr } from "./fr/signals";
 export { signals as sv } from "./sv/signals";
 export { signals as ja } from "./ja/signals";
 export { signals as ko } from "./ko/signals";
+export { signals as ru } from "./ru/signals";
+export { signals as uk } from "./uk/signals";
+export { signals as tr } from "./tr/signals";

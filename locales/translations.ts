@@ -12,6 +12,9 @@ export const TRANSLATIONS: Partial<
   Record<Language, () => Promise<Translation>>
 > = {
   en: async () => english,
+  tr: () => import("./tr/strings"),
+  uk: () => import("./uk/strings"),
+  ru: () => import("./ru/strings"),
   sv: () => import("./sv/strings"),
   nl: () => import("./nl/strings"),
   de: () => import("./de/strings"),
