@@ -88,7 +88,7 @@ test("a prefilled record is filled in and rated in ten taps", async ({
     .tap({ position: { x: 60, y: 22 } });
   await app.find("button", "Save and mark complete").tap();
 
-  await expect(app.text("Others did not")).toBeVisible();
+  await expect(app.find("button", "Edit")).toBeVisible();
   await expect(page.getByRole("main")).not.toHaveText(
     /Not filled in|Not rated|Suggested/,
   );
@@ -189,5 +189,51 @@ test("search ignores case and accents, and reaches every column", async ({
     await expect(cards).toHaveText([/We met/]);
     await app.write("Search", "%");
     await expect(app.text("No entries match. Try fewer words.")).toBeVisible();
+  }
+});
+
+test("a keystroke renders again only what shows that field", async ({
+  app,
+  page,
+}) => {
+  await app.reflect();
+  for (const name of [
+    "Evidence for 1",
+    "Evidence against 1",
+    "Balanced thought",
+  ])
+    await app.write(name, "Some words");
+  const mirrors = {
+    Situation: [],
+    "Thought 1": ["I always"],
+    "Evidence for 1": ["Some words"],
+    "Balanced thought": [],
+  };
+
+  for (const [name, shownElsewhere] of Object.entries(mirrors)) {
+    await app.field(name).press("End");
+    await app.field(name).press("s");
+    // React gives an element new props whenever it renders it.
+    const propsBefore = await page.evaluateHandle(() => {
+      window.propsOf = (element) =>
+        element[
+          Object.keys(element).find((key) => key.startsWith("__reactProps"))
+        ];
+      return new Map(
+        [...document.querySelectorAll("#root [dir], #root input")].map(
+          (element) => [element, propsOf(element)],
+        ),
+      );
+    });
+    await page.keyboard.press("s");
+    const rendered = await propsBefore.evaluate((before) =>
+      [...before]
+        .filter(([element, props]) => propsOf(element) !== props)
+        .map(([element]) => element.ariaLabel ?? element.textContent),
+    );
+    expect(rendered.filter((text) => !/^\W*$/.test(text))).toEqual([
+      name,
+      ...shownElsewhere.map((text) => expect.stringContaining(text)),
+    ]);
   }
 });

@@ -4,6 +4,8 @@ import path from "node:path";
 
 import { chromium } from "@playwright/test";
 
+import { LAUNCH_OPTIONS } from "./chromium";
+
 const FOLDER = path.join(__dirname, "../assets/images");
 const BLUE_ON_DARK = "#85B3FF";
 
@@ -37,9 +39,7 @@ function toPage(svg: string, { scale, color, ground }: Picture): string {
 /** Writes each picture as a PNG beside the drawing. */
 async function generateIcons(): Promise<void> {
   const svg = readFileSync(path.join(FOLDER, "icon.svg"), "utf8");
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
-  });
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const picture of PICTURES) {

@@ -29,7 +29,7 @@ export default function Slider({
       value={value}
       onChange={(event) => onChange(event.currentTarget.valueAsNumber)}
       // A tap, or Enter, that moves nothing still accepts the suggestion.
-      onClick={(event) => onChange(event.currentTarget.valueAsNumber)}
+      onPointerUp={(event) => onChange(event.currentTarget.valueAsNumber)}
       onKeyDown={(event) => event.key === "Enter" && onChange(value)}
       style={paint}
     />

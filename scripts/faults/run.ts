@@ -1,30 +1,13 @@
-// Bundles main.ts, since Node loads neither .sql files nor Expo, and runs it under caps.
-import { spawnSync } from "node:child_process";
-import { rmSync } from "node:fs";
-
-import { buildSync } from "esbuild";
+// Runs main.ts under caps on time and memory.
+import { runBundled } from "../runBundled";
 
 const MAX_MINUTES = 15;
 const MAX_HEAP_MEGABYTES = 256;
 
-const outfile = `.cache/faults/${process.pid}.cjs`;
-buildSync({
-  entryPoints: ["scripts/faults/main.ts"],
-  outfile,
-  bundle: true,
-  platform: "node",
-  loader: { ".sql": "text" },
-  alias: { "expo-crypto": "./testing/fakes/expoCrypto.ts" },
-  external: ["better-sqlite3-multiple-ciphers"],
+const { status } = runBundled("scripts/faults/main.ts", {
+  nodeFlags: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+  args: process.argv.slice(2),
+  stdio: "inherit",
+  timeout: MAX_MINUTES * 60_000,
 });
-const { status } = spawnSync(
-  process.execPath,
-  [
-    `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
-    outfile,
-    ...process.argv.slice(2),
-  ],
-  { stdio: "inherit", timeout: MAX_MINUTES * 60_000 },
-);
-rmSync(outfile);
 process.exitCode = status ?? 1;
