@@ -4,7 +4,7 @@ import { delimiter, join } from "node:path";
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findOnPath(): string | undefined {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
   return NAMES.flatMap((name) =>
     folders.map((folder) => join(folder, name)),
   ).find((path) => existsSync(path));
