@@ -2,6 +2,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { TextInput } from "react-native";
+import { i18n } from "@/locales/i18n";
 import { makeEntry, makeThought } from "@/testing/entries";
 import { fakeStore } from "@/testing/fakes/expoIap";
 import { fakeSharing } from "@/testing/fakes/expoSharing";
@@ -235,5 +236,14 @@ test("11. Language override", async () => {
   await tap("Polski", "radio");
   await restart();
 
-  expect(await see("Dziennik")).toBeVisible();
+  expect(await see("Na próbę: zostały 2 wpisy z 2")).toBeVisible();
+  expect(screen.getByRole("heading", { name: "Dziennik" })).toBeVisible();
+  expect(
+    [1, 2, 5, 22].map((count) => i18n.t("journal.trial", { count, total: 2 })),
+  ).toEqual([
+    "Na próbę: został 1 wpis z 2",
+    "Na próbę: zostały 2 wpisy z 2",
+    "Na próbę: zostało 5 wpisów z 2",
+    "Na próbę: zostały 22 wpisy z 2",
+  ]);
 });
